@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+import lobbylark.games.models  # noqa: F401
+
 router = APIRouter(tags=["games"])

@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+import lobbylark.images.models  # noqa: F401
+
 router = APIRouter(tags=["images"])
