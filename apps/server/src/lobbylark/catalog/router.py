@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+from lobbylark.catalog import models  # noqa: F401
+
 router = APIRouter(tags=["catalog"])
