@@ -28,6 +28,7 @@ def get_completed_count(client, install):
 
 def test_new_install_has_seven_days_to_redeem(client, invitee):
     assert client.get("/referrals", headers=invitee.headers).json() == {
+        "referralCode": invitee.referral_code,
         "completedCount": 0,
         "hasRedeemed": False,
         "redeemableUntil": "2027-01-17T12:00:00Z",

@@ -10,6 +10,7 @@ class ReferralCreate(ApiModel):
 
 
 class ReferralSummary(ApiModel):
+    referral_code: str
     completed_count: int = Field(description="Installs that entered this install's code")
     has_redeemed: bool = Field(description="Whether this install has entered a code")
     redeemable_until: datetime

@@ -36,6 +36,7 @@ def get_summary(*, session: Session, install: Install) -> ReferralSummary:
         )
     ).one()
     return ReferralSummary(
+        referral_code=install.referral_code,
         completed_count=completed_count,
         has_redeemed=has_redeemed,
         redeemable_until=install.created_at + REDEMPTION_WINDOW,
