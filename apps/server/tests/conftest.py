@@ -3,15 +3,18 @@
 import uuid
 from datetime import UTC, datetime
 
+import httpx
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import Session
 
 from dev.clock import FakeClock
 from dev.databases import build_database_url, create_database_if_missing, drop_database
+from dev.roblox.stand_in import RobloxStandIn
 from lobbylark.app import create_app
 from lobbylark.context import Context
 from lobbylark.database import TableModel, apply_migrations, create_database_engine
+from lobbylark.roblox.client import create_roblox_client
 from lobbylark.settings import Settings
 
 
@@ -65,13 +68,26 @@ def settings(database_url, tmp_path, setting_overrides):
         "account_secret": "a" * 32,
         "image_cache_directory": tmp_path / "images",
         "roblox_polling_enabled": False,
+        "roblox_request_interval_factor": 0,
     }
     return Settings.model_validate(defaults | setting_overrides)
 
 
 @pytest.fixture
-def context(settings, clock, engine):
-    return Context(settings=settings, clock=clock, engine=engine)
+def roblox(clock):
+    """The Roblox stand-in, with no games or items until the test adds them."""
+    return RobloxStandIn(clock=clock)
+
+
+@pytest.fixture
+def roblox_client(settings, clock, roblox):
+    transport = httpx.MockTransport(roblox.handle_request)
+    return create_roblox_client(settings=settings, clock=clock, transport=transport)
+
+
+@pytest.fixture
+def context(settings, clock, engine, roblox_client):
+    return Context(settings=settings, clock=clock, engine=engine, roblox=roblox_client)
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ from sqlalchemy import Engine
 
 from lobbylark.clock import Clock
 from lobbylark.rate_limits import ClientRateLimiter
+from lobbylark.roblox.client import RobloxClient
 from lobbylark.settings import Settings
 
 
@@ -14,4 +15,5 @@ class Context:
     settings: Settings
     clock: Clock
     engine: Engine
+    roblox: RobloxClient
     rate_limiter: ClientRateLimiter = field(default_factory=ClientRateLimiter)
