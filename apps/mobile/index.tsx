@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { z } from 'zod';
+
+import { App } from '@/app-root';
+import { createDeviceServices } from '@/services/device-services';
+
+const { apiUrl } = z.object({ apiUrl: z.string() }).parse(Constants.expoConfig?.extra);
+const services = createDeviceServices(apiUrl);
+
+registerRootComponent(() => <App services={services} />);

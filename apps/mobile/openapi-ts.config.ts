@@ -1,0 +1,11 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: '../server/openapi.json',
+  output: { path: 'src/api/generated', clean: false, entryFile: false },
+  plugins: [
+    { name: '@hey-api/client-axios', throwOnError: true, baseUrl: false },
+    { name: 'zod', dates: { offset: true }, requests: false },
+    { name: '@hey-api/sdk', validator: { response: 'zod' }, client: false },
+  ],
+});

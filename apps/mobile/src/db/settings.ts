@@ -1,0 +1,27 @@
+import type { Orm, Transaction } from './database';
+import { useLocalMutation, useLocalQuery } from './local-queries';
+import { saveRecord } from './records';
+import { settingsSchema, settingTable, type Settings } from './schema/settings';
+
+export async function readSettings(orm: Orm): Promise<Settings> {
+  const rows = await orm.select().from(settingTable);
+  return settingsSchema.parse(Object.fromEntries(rows.map(({ id, value }) => [id, value])));
+}
+
+export async function saveSettings(
+  transaction: Transaction,
+  changes: Partial<Settings>,
+): Promise<void> {
+  for (const [id, value] of Object.entries(changes)) {
+    await saveRecord(transaction, settingTable, { id, value });
+  }
+}
+
+/** Returns undefined until the first read, which the app starts at launch, has finished. */
+export function useSettings(): Settings | undefined {
+  return useLocalQuery({ key: ['settings'], tables: [settingTable], read: readSettings }).data;
+}
+
+export function useSaveSettings() {
+  return useLocalMutation(saveSettings);
+}

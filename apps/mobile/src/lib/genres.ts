@@ -1,0 +1,3 @@
+export const GENRES = ['Adventure', 'RPG', 'Tycoon', 'Simulator', 'Other'] as const;
+
+export type Genre = (typeof GENRES)[number];

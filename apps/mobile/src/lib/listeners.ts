@@ -1,0 +1,19 @@
+export type Unsubscribe = () => void;
+
+export interface Listeners<Value> {
+  subscribe: (listener: (value: Value) => void) => Unsubscribe;
+  notify: (value: Value) => void;
+}
+
+export function createListeners<Value = void>(): Listeners<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    notify(value) {
+      for (const listener of [...listeners]) listener(value);
+    },
+  };
+}

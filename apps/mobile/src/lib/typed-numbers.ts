@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { formatInteger } from './format';
+
+const PLAIN_DIGITS = /^\d+$/;
+// Groups of three, or the groups of two that India uses: 21,429 and 1,21,429.
+const GROUPED_DIGITS = /^\d{1,3}([,\s'’]\d{2,3})*[,\s'’]\d{3}$/;
+
+function findSyntaxError(text: string): string | null {
+  if (PLAIN_DIGITS.test(text) || GROUPED_DIGITS.test(text)) return null;
+  if (text === '') return 'Enter a number';
+  if (/^[-−–]/.test(text)) return 'This can’t be negative';
+  if (/^[\d,\s]*\.[\d.]*$/.test(text)) return 'Use a whole number, without a dot';
+  if (/^\d*,\d*$/.test(text)) return 'Use a whole number. A comma only groups thousands';
+  return 'Use digits only';
+}
+
+/** Creates a form schema that turns typed text into an integer from `min` to `max`. */
+export function createTypedIntegerSchema({ min, max }: { min: number; max: number }) {
+  return z
+    .string()
+    .transform((typedText, context) => {
+      // NFKC turns full-width digits and no-break spaces into ASCII.
+      const text = typedText.normalize('NFKC').trim();
+      const message = findSyntaxError(text);
+      if (message === null) return Math.min(Number(text.replace(/\D/g, '')), Number.MAX_VALUE);
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    })
+    .pipe(
+      z
+        .number()
+        .min(min, `Enter ${formatInteger(min)} or more`)
+        .max(max, `Enter ${formatInteger(max)} or less`),
+    );
+}
