@@ -39,6 +39,13 @@ def record_source_error(context: Context, source_name: str, error: Exception) ->
     )
 
 
+def record_source_outcome(context: Context, source_name: str, error: Exception | None) -> None:
+    if error is None:
+        record_source_success(context, source_name)
+    else:
+        record_source_error(context, source_name, error)
+
+
 @contextmanager
 def track_source(context: Context, source_name: str) -> Iterator[None]:
     """Record the outcome of the block. An exception is recorded and not re-raised."""

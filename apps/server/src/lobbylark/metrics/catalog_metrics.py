@@ -1,0 +1,126 @@
+"""The hourly stock metric and the three daily sales metrics of the tracked limiteds."""
+
+from datetime import timedelta
+
+from sqlmodel import Session, and_, col, func, select
+
+from lobbylark.catalog.models import CatalogItem, ItemKind
+from lobbylark.metrics.aggregation import ContributionQuery
+from lobbylark.metrics.definitions import MetricKey
+from lobbylark.metrics.price_index import PRICE_RATIO_CONTRIBUTIONS, select_basket_if_too_small
+from lobbylark.metrics.steps import (
+    HISTORY_DAY_COUNT,
+    HOURLY_COMPARISON_AGE,
+    Step,
+    add_steps,
+    truncate_to_step,
+)
+from lobbylark.metrics.storage import store_measured_metric
+
+IS_TRACKED_LIMITED = and_(CatalogItem.is_limited, col(CatalogItem.search_rank).is_not(None))
+
+STOCK_CONTRIBUTIONS = ContributionQuery(
+    sql=f"""
+    WITH tracked_limited AS (
+        SELECT item_id, remaining, fetched_at FROM catalog_item
+        WHERE is_limited AND search_rank IS NOT NULL
+    ),
+    item_hour AS (
+        (
+            SELECT DISTINCT ON (item_id, started_at) item_id,
+                date_trunc('hour', sampled_at) AS started_at, sampled_at, catalog_sample.remaining
+            FROM catalog_sample JOIN tracked_limited USING (item_id)
+            WHERE sampled_at >= :since AND sampled_at < :latest
+            ORDER BY item_id, started_at, sampled_at DESC
+        )
+        -- The latest hour comes from `catalog_item`, where a failed search keeps its last stock.
+        UNION ALL
+        SELECT item_id, :latest, fetched_at, remaining FROM tracked_limited
+    )
+    SELECT '{MetricKey.IN_STOCK_LIMITED_COUNT}' AS metric_key, started_at, item_id AS subject_id,
+        (coalesce(remaining, 0) > 0)::int AS numerator, NULL::float AS denominator,
+        sampled_at >= started_at AS is_sampled
+    FROM item_hour
+    """
+)
+
+# Every day is computed over the same items, and a fetched day without a row had no sales.
+SALES_CONTRIBUTIONS = ContributionQuery(
+    sql=f"""
+    SELECT metric_key, started_at, item.item_id AS subject_id, numerator,
+        NULL::float AS denominator, true AS is_sampled
+    FROM catalog_item AS item
+    CROSS JOIN generate_series(:since, :latest, interval '1 day') AS started_at
+    LEFT JOIN catalog_sale_day AS sale
+        ON sale.item_id = item.item_id AND sale_date = date(started_at)
+        AND sale_date >= date(:since),
+    LATERAL (VALUES
+        ('{MetricKey.TRADING_VOLUME}', coalesce(average_price::float * sale_count, 0)),
+        ('{MetricKey.UGC_SALE_COUNT}',
+            CASE WHEN kind = '{ItemKind.UGC}' THEN coalesce(sale_count, 0) END)
+    ) AS figure (metric_key, numerator)
+    WHERE is_limited AND search_rank IS NOT NULL AND sales_fetched_at IS NOT NULL
+    """
+)
+
+DAILY_QUERIES = (
+    (SALES_CONTRIBUTIONS, (MetricKey.TRADING_VOLUME, MetricKey.UGC_SALE_COUNT)),
+    (PRICE_RATIO_CONTRIBUTIONS, (MetricKey.LIMITED_PRICE_INDEX,)),
+)
+
+
+def update_stock_metric(*, session: Session, lookback: timedelta = timedelta(0)) -> None:
+    """Store the hour of the latest sample, and recompute the `lookback` before that hour."""
+    fetched_at = session.scalar(select(func.max(CatalogItem.fetched_at)).where(IS_TRACKED_LIMITED))
+    if fetched_at is None:
+        return
+    key = MetricKey.IN_STOCK_LIMITED_COUNT
+    latest = truncate_to_step(fetched_at, Step.HOUR)
+    since = latest - lookback
+    series_by_key = STOCK_CONTRIBUTIONS.compute_series(session=session, since=since, latest=latest)
+    changes = STOCK_CONTRIBUTIONS.compute_changes(
+        session=session, previous=latest - HOURLY_COMPARISON_AGE, latest=latest
+    )
+    store_measured_metric(
+        session=session,
+        key=key,
+        step=Step.HOUR,
+        series=series_by_key[key],
+        since=since,
+        latest=latest,
+        change_pct=changes.get(key),
+        updated_at=fetched_at,
+    )
+
+
+def update_sales_metrics(*, session: Session) -> None:
+    """Recompute the days up to the last one whose sales were fetched for every tracked limited."""
+    sales_fetched_at = col(CatalogItem.sales_fetched_at)
+    oldest_fetched_at, has_unfetched_item = session.exec(
+        select(func.min(sales_fetched_at), func.bool_or(sales_fetched_at.is_(None))).where(
+            # An item without a collectible ID has no sales to fetch.
+            IS_TRACKED_LIMITED,
+            col(CatalogItem.collectible_item_id).is_not(None),
+        )
+    ).one()
+    if oldest_fetched_at is None or has_unfetched_item:
+        return
+    latest = add_steps(truncate_to_step(oldest_fetched_at, Step.DAY), Step.DAY, -1)
+    since = add_steps(latest, Step.DAY, 1 - HISTORY_DAY_COUNT)
+    select_basket_if_too_small(session=session, latest=latest)
+    for query, keys in DAILY_QUERIES:
+        series_by_key = query.compute_series(session=session, since=since, latest=latest)
+        changes = query.compute_changes(
+            session=session, previous=add_steps(latest, Step.DAY, -1), latest=latest
+        )
+        for key in keys:
+            store_measured_metric(
+                session=session,
+                key=key,
+                step=Step.DAY,
+                series=series_by_key[key],
+                since=since,
+                latest=latest,
+                change_pct=changes.get(key),
+                updated_at=oldest_fetched_at,
+            )
