@@ -40,10 +40,13 @@ CREATE TABLE `coach_advice` (
 	`id` text PRIMARY KEY NOT NULL,
 	`modifiedAt` integer NOT NULL,
 	`kind` text NOT NULL,
+	`date` text NOT NULL,
 	`body` text NOT NULL,
-	`createdAt` text NOT NULL
+	`createdAt` text NOT NULL,
+	`regenCountToday` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `coach_advice_kind_date_idx` ON `coach_advice` (`kind`,`date`);--> statement-breakpoint
 CREATE TABLE `dna_profile` (
 	`id` text PRIMARY KEY NOT NULL,
 	`modifiedAt` integer NOT NULL,
