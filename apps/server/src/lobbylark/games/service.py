@@ -1,0 +1,110 @@
+"""Builds the game list and a game's detail from stored data."""
+
+from collections.abc import Sequence
+from datetime import datetime, timedelta
+
+from sqlmodel import Session, col, select
+
+from lobbylark.errors import NotFoundError
+from lobbylark.games.insights import Reading, estimate_session_minutes
+from lobbylark.games.models import Game, GameDailyRollup, GameHourlyRollup, GameSample, GameUpdate
+from lobbylark.games.schemas import (
+    GameDetail,
+    GameHistory,
+    GameList,
+    GameState,
+    GameSummary,
+    PlayerPoint,
+)
+from lobbylark.games.tracking import renew_tracking
+
+RECENT_PERIOD = timedelta(hours=24)
+HISTORY_PERIOD = timedelta(days=30)
+SESSION_ESTIMATE_PERIOD = timedelta(days=7)
+
+
+class GameNotFoundError(NotFoundError):
+    code = "game_not_found"
+
+    def __init__(self, *, universe_id: int) -> None:
+        super().__init__(f"universe_id={universe_id} is not stored")
+
+
+def build_game_list(*, session: Session) -> GameList:
+    games = session.exec(select(Game).where(col(Game.rank).is_not(None)).order_by(col(Game.rank)))
+    summaries = [GameSummary.model_validate(game) for game in games]
+    fetched_at = max((summary.fetched_at for summary in summaries), default=None)
+    return GameList(games=summaries, fetched_at=fetched_at)
+
+
+def load_game(*, session: Session, universe_id: int) -> Game:
+    game = session.get(Game, universe_id)
+    if game is None:
+        raise GameNotFoundError(universe_id=universe_id)
+    return game
+
+
+def build_game_detail(*, session: Session, game: Game, now: datetime) -> GameDetail:
+    """Each request for a tracked game postpones its expiry."""
+    return GameDetail(
+        game=GameState.model_validate(game),
+        history=build_game_history(session=session, game=game),
+        is_tracked=renew_tracking(session=session, universe_id=game.universe_id, now=now),
+    )
+
+
+def build_game_history(*, session: Session, game: Game) -> GameHistory:
+    rollups = list_hourly_rollups(session=session, game=game)
+    readings = [
+        Reading(rollup.sampled_at, rollup.playing, rollup.visits)
+        for rollup in rollups
+        if rollup.started_at >= game.fetched_at - SESSION_ESTIMATE_PERIOD
+    ]
+    return GameHistory(
+        recent_points=list_recent_points(session=session, game=game),
+        hourly_points=[PlayerPoint(at=row.started_at, playing=row.playing) for row in rollups],
+        update_times=list_update_times(session=session, game=game),
+        peak_playing=max((rollup.peak_playing for rollup in rollups), default=game.playing),
+        record_point=find_record_point(session=session, game=game),
+        average_session_minutes=estimate_session_minutes(readings),
+    )
+
+
+def list_hourly_rollups(*, session: Session, game: Game) -> Sequence[GameHourlyRollup]:
+    return session.exec(
+        select(GameHourlyRollup)
+        .where(GameHourlyRollup.universe_id == game.universe_id)
+        .where(GameHourlyRollup.started_at >= game.fetched_at - HISTORY_PERIOD)
+        .order_by(col(GameHourlyRollup.started_at))
+    ).all()
+
+
+def list_recent_points(*, session: Session, game: Game) -> list[PlayerPoint]:
+    rows = session.exec(
+        select(GameSample.sampled_at, GameSample.playing)
+        .where(GameSample.universe_id == game.universe_id)
+        .where(GameSample.sampled_at >= game.fetched_at - RECENT_PERIOD)
+        .order_by(col(GameSample.sampled_at))
+    )
+    return [PlayerPoint(at=sampled_at, playing=playing) for sampled_at, playing in rows]
+
+
+def list_update_times(*, session: Session, game: Game) -> list[datetime]:
+    return list(
+        session.exec(
+            select(GameUpdate.updated_at)
+            .where(GameUpdate.universe_id == game.universe_id)
+            .where(GameUpdate.updated_at >= game.fetched_at - HISTORY_PERIOD)
+            .order_by(col(GameUpdate.updated_at))
+        )
+    )
+
+
+def find_record_point(*, session: Session, game: Game) -> PlayerPoint | None:
+    rollup = session.exec(
+        select(GameDailyRollup)
+        .where(GameDailyRollup.universe_id == game.universe_id)
+        .order_by(col(GameDailyRollup.peak_playing).desc(), col(GameDailyRollup.started_at))
+        .limit(1)
+    ).first()
+    return PlayerPoint(at=rollup.started_at, playing=rollup.peak_playing) if rollup else None
