@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+
+import { colors } from '@/theme/tokens';
+
+import { Card } from './card';
+import { Icon, type IconSource } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+
+interface BannerProps {
+  icon: IconSource;
+  title: string;
+  message?: string;
+  color?: string;
+  /** Makes screen readers announce the banner when it appears. */
+  isAlert?: boolean;
+  trailing?: ReactNode;
+}
+
+/** A card with a coloured border, for a warning, a tip or a failure. */
+export function Banner({
+  icon,
+  title,
+  message,
+  color = colors.warning,
+  isAlert = false,
+  trailing,
+}: BannerProps) {
+  return (
+    <Card layout="row" borderColor={color}>
+      <Icon icon={icon} size={22} color={color} />
+      <Column
+        isFlexible
+        accessible
+        role={isAlert ? 'alert' : undefined}
+        aria-live={isAlert ? 'polite' : undefined}
+      >
+        <Text variant="bodyStrong">{title}</Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
+      </Column>
+      {trailing}
+    </Card>
+  );
+}

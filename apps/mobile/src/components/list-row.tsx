@@ -1,0 +1,112 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/theme/tokens';
+
+import { ArtToken } from './art-token';
+import { Card } from './card';
+import { Icon, type IconSource } from './icon';
+import { Column } from './stack';
+import { SwitchIndicator } from './switch-indicator';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface RowContentProps {
+  title: string;
+  description?: string;
+  icon?: IconSource;
+  color?: string;
+  /** Replaces the token drawn from `icon`. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function RowContent({ title, description, icon, color, leading, trailing }: RowContentProps) {
+  return (
+    <>
+      {leading ?? (icon && <ArtToken icon={icon} color={color} size={38} />)}
+      <Column isFlexible>
+        <Text variant="bodyStrong">{title}</Text>
+        {description !== undefined && <Text variant="caption">{description}</Text>}
+      </Column>
+      {trailing}
+    </>
+  );
+}
+
+/** A row that is not a control itself, so `trailing` may hold one. */
+export function ListRow(props: RowContentProps) {
+  return (
+    <View style={styles.row}>
+      <RowContent {...props} />
+    </View>
+  );
+}
+
+interface LinkRowProps extends Omit<RowContentProps, 'trailing'> {
+  onPress: () => void;
+  value?: string;
+  isDisabled?: boolean;
+}
+
+export function LinkRow({ onPress, value, isDisabled, ...contentProps }: LinkRowProps) {
+  const label = [contentProps.title, contentProps.description, value].filter(Boolean).join(', ');
+
+  return (
+    <Touchable aria-label={label} onPress={onPress} isDisabled={isDisabled} style={styles.row}>
+      <RowContent {...contentProps} />
+      {value !== undefined && (
+        <Text variant="caption" align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      <Icon icon={ChevronRight} size={18} color={colors.textMuted} />
+    </Touchable>
+  );
+}
+
+interface SwitchRowProps extends Omit<RowContentProps, 'trailing'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+/** The whole row is the switch, named by `title`. */
+export function SwitchRow({ value, onChange, isDisabled, ...contentProps }: SwitchRowProps) {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={contentProps.title}
+      aria-checked={value}
+      accessibilityHint={contentProps.description}
+      onPress={() => {
+        onChange(!value);
+      }}
+      isDisabled={isDisabled}
+      style={styles.row}
+    >
+      <RowContent {...contentProps} trailing={<SwitchIndicator isOn={value} />} />
+    </Touchable>
+  );
+}
+
+export function RowGroup({ children, borderColor }: { children: ReactNode; borderColor?: string }) {
+  return (
+    <Card borderColor={borderColor} style={styles.group}>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 0, paddingVertical: 6 },
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 6,
+  },
+  value: { maxWidth: '40%', marginRight: -spacing.xs },
+});

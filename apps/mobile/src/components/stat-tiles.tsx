@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, spacing } from '@/theme/tokens';
+
+import { Card } from './card';
+import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
+
+/** The longest value that fits a third of a 320 dp screen in the `figure` variant. */
+const MAX_FIGURE_LENGTH = 6;
+
+export interface Stat {
+  label: string;
+  value: string;
+  color?: string;
+}
+
+/** A row of figures. Each tile is a group whose accessible name is "<label>: <value>". */
+export function StatTiles({ stats }: { stats: readonly Stat[] }) {
+  const isLargeText = useIsLargeText();
+
+  return (
+    <View style={[styles.tiles, !isLargeText && styles.row]}>
+      {stats.map(({ label, value, color = colors.text }) => (
+        <Card
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.tile, !isLargeText && styles.rowTile]}
+        >
+          <Text
+            variant={value.length > MAX_FIGURE_LENGTH ? 'subheading' : 'figure'}
+            color={color}
+            align="center"
+            style={styles.value}
+          >
+            {value}
+          </Text>
+          <Text variant="caption" align="center">
+            {label}
+          </Text>
+        </Card>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
+  tile: { gap: 0, paddingHorizontal: 2, paddingTop: spacing.sm, paddingBottom: 10 },
+  rowTile: { flex: 1 },
+  value: { lineHeight: 30 },
+});

@@ -1,0 +1,141 @@
+import medal from '@iconify-icons/game-icons/medal';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { colors, spacing } from '@/theme/tokens';
+
+import { ArtToken } from './art-token';
+import { Button } from './button';
+import { Card } from './card';
+import { Chip } from './chip';
+import { playErrorHaptic, playSuccessHaptic } from './haptics';
+import type { IconSource } from './icon';
+import { Column } from './stack';
+import { Text } from './text';
+
+const DURATION_MS = 3500;
+const DURATION_WITH_ACTION_MS = 7000;
+/** Clears the tab bar's raised button and a screen's bottom bar. */
+const BOTTOM_OFFSET = 100;
+
+const TOAST_KINDS = {
+  success: { icon: Check, color: colors.success, playHaptic: playSuccessHaptic },
+  error: { icon: CircleAlert, color: colors.error, playHaptic: playErrorHaptic },
+  info: { icon: Info, color: colors.secondary, playHaptic: undefined },
+  achievement: { icon: medal, color: colors.warning, playHaptic: playSuccessHaptic },
+};
+
+export interface ToastContent {
+  kind: keyof typeof TOAST_KINDS;
+  title: string;
+  message?: string;
+  icon?: IconSource;
+  /** A short chip at the end, such as "+50 XP". */
+  badge?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+let visibleToast: ToastContent | undefined;
+let queuedAchievements: ToastContent[] = [];
+
+/** Replaces the visible toast. An achievement waits instead, so that it never hides an Undo or an error. */
+export function showToast(content: ToastContent): void {
+  if (content.kind === 'achievement' && visibleToast) {
+    queuedAchievements.push(content);
+    return;
+  }
+  if (visibleToast?.kind === 'achievement') {
+    queuedAchievements.unshift(visibleToast);
+  }
+  visibleToast = content;
+  TOAST_KINDS[content.kind].playHaptic?.();
+  AccessibilityInfo.announceForAccessibility(
+    [content.title, content.message].filter(Boolean).join('. '),
+  );
+  Toast.show({
+    type: 'card',
+    props: content,
+    visibilityTime: content.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+}
+
+/** Confirms a deletion and offers to reverse it. */
+export function showUndoToast(title: string, onUndo: () => void): void {
+  showToast({ kind: 'info', title, action: { label: 'Undo', onPress: onUndo } });
+}
+
+function showNextToast(): void {
+  visibleToast = undefined;
+  const nextToast = queuedAchievements.shift();
+  if (nextToast) {
+    showToast(nextToast);
+  }
+}
+
+function resetToasts(): void {
+  visibleToast = undefined;
+  queuedAchievements = [];
+}
+
+function ToastCard({ kind, title, message, icon, badge, action }: ToastContent) {
+  const { icon: defaultIcon, color } = TOAST_KINDS[kind];
+
+  return (
+    <Card layout="row" borderColor={color} style={[styles.card, !action && styles.passiveCard]}>
+      <ArtToken icon={icon ?? defaultIcon} color={color} size={38} />
+      <Column isFlexible accessible role="alert">
+        <Text variant="bodyStrong">{title}</Text>
+        {message !== undefined && <Text variant="caption">{message}</Text>}
+      </Column>
+      {badge !== undefined && <Chip label={badge} color={color} />}
+      {action && (
+        <Button
+          label={action.label}
+          tone="secondary"
+          size="small"
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </Card>
+  );
+}
+
+const toastConfig: ToastConfig = {
+  // The library only moves a hidden toast off screen, where its button would stay focusable.
+  card: ({ isVisible, props }: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+};
+
+/** Mounted once, after the navigator. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  useEffect(() => resetToasts, []);
+
+  return (
+    <Toast
+      config={toastConfig}
+      type="card"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      onHide={showNextToast}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)',
+  },
+  passiveCard: { pointerEvents: 'none' },
+});
