@@ -4,7 +4,7 @@ import { alertType, watchedItemType, watchStateType } from './schema/alerts';
 import { coachAdviceType, dnaProfileType } from './schema/coach';
 import { balanceChangeType, checklistTickType, earningEntryType } from './schema/creator';
 import { savedGameType } from './schema/games';
-import { achievementUnlockType, missionStateType } from './schema/missions';
+import { achievementUnlockType, missionStateType, offerClaimType } from './schema/missions';
 import { friendType, playSessionType } from './schema/profile';
 import { settingType } from './schema/settings';
 
@@ -22,6 +22,7 @@ export const RECORD_TYPES: readonly RecordType[] = [
   dnaProfileType,
   coachAdviceType,
   missionStateType,
+  offerClaimType,
   achievementUnlockType,
   activityType,
   settingType,

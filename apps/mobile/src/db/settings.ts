@@ -1,5 +1,5 @@
 import type { Orm, Transaction } from './database';
-import { useLocalMutation, useLocalQuery } from './local-queries';
+import { useLocalMutation, useLocalQuery, type LocalQuery } from './local-queries';
 import { saveRecord } from './records';
 import { settingsSchema, settingTable, type Settings } from './schema/settings';
 
@@ -17,9 +17,15 @@ export async function saveSettings(
   }
 }
 
-/** Returns undefined until the first read, which the app starts at launch, has finished. */
+export const settingsQuery: LocalQuery<Settings> = {
+  key: ['settings'],
+  tables: [settingTable],
+  read: readSettings,
+};
+
+/** The root layout reads the settings before it shows any screen. */
 export function useSettings(): Settings | undefined {
-  return useLocalQuery({ key: ['settings'], tables: [settingTable], read: readSettings }).data;
+  return useLocalQuery(settingsQuery).data;
 }
 
 export function useSaveSettings() {

@@ -3,6 +3,7 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 
 from lobbylark.accounts.router import router as accounts_router
 from lobbylark.ads.router import router as ads_router
@@ -54,6 +55,7 @@ def create_api() -> FastAPI:
         },
     )
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/backup": MAX_BACKUP_REQUEST_BYTES})
+    app.add_middleware(GZipMiddleware, compresslevel=5)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
