@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("name", sa.String, nullable=False),
         sa.Column("genre", sa.String(16), nullable=False),
         sa.Column("roblox_genre", sa.String),
+        sa.Column("roblox_subgenre", sa.String),
         *build_counter_columns(),
         sa.Column("favorites", sa.BigInteger, nullable=False),
         sa.Column("trend_24h", sa.Float),

@@ -4,7 +4,7 @@ from lobbylark.games.genres import Genre
 from lobbylark.games.models import Game, GameSample
 
 
-def add_game(session, **overrides) -> Game:
+def build_game(**overrides) -> Game:
     defaults = {
         "universe_id": 1,
         "place_id": 101,
@@ -17,7 +17,11 @@ def add_game(session, **overrides) -> Game:
         "earnings_index": 100,
         "fetched_at": datetime(2027, 1, 10, 12, tzinfo=UTC),
     }
-    game = Game(**defaults | overrides)
+    return Game(**defaults | overrides)
+
+
+def add_game(session, **overrides) -> Game:
+    game = build_game(**overrides)
     session.add(game)
     session.commit()
     return game

@@ -21,6 +21,7 @@ class Game(TableModel, table=True):
     name: str
     genre: Genre = Field(sa_type=Enum(Genre, native_enum=False, length=16))
     roblox_genre: str | None = None
+    roblox_subgenre: str | None = None
     playing: int = Field(sa_type=BigInteger)
     visits: int = Field(sa_type=BigInteger)
     favorites: int = Field(sa_type=BigInteger)

@@ -64,6 +64,7 @@ def build_game_row(
         "name": details.name,
         "genre": map_genre(genre_l1=details.genre_l1, genre_l2=details.genre_l2),
         "roblox_genre": details.genre_l1,
+        "roblox_subgenre": details.genre_l2,
         "playing": details.playing,
         "visits": details.visits,
         "favorites": details.favorited_count,
