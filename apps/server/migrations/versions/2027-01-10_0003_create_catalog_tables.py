@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("requested_at", sa.DateTime(timezone=True)),
         sa.Column("recent_average_price", sa.BigInteger()),
         sa.Column("sales_fetched_at", sa.DateTime(timezone=True)),
+        sa.Column("sales_attempted_at", sa.DateTime(timezone=True)),
         sa.Column("change_pct", sa.Float()),
         sa.Column("spark", sa.ARRAY(sa.BigInteger())),
         sa.Column("median_sale_price", sa.BigInteger()),

@@ -49,11 +49,14 @@ class CatalogItem(TableModel, table=True):
     recent_average_price: int | None = Field(default=None, sa_type=BigInteger)
     # `catalog_sale_day` is complete for every UTC date before this time's date.
     sales_fetched_at: datetime | None = None
+    # Orders the rotation, so that an item whose history always fails does not block the others.
+    sales_attempted_at: datetime | None = None
 
     # Derived from the two history tables at the end of each refresh.
     change_pct: float | None = None
     spark: list[int | None] | None = Field(default=None, sa_type=ARRAY(BigInteger))
     median_sale_price: int | None = Field(default=None, sa_type=BigInteger)
+    # The recent sales near `price`. Null unless the price is inflated.
     high_price_sale_count: int | None = Field(default=None, sa_type=BigInteger)
 
 
