@@ -1,7 +1,7 @@
 """The games and items that the stand-in serves. Changing a record changes its next response."""
 
 import uuid
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import UTC, date, datetime
 
 
@@ -83,12 +83,27 @@ class ItemRecord:
     def lowest_price(self) -> int | None:
         return self.price if self.is_sold_by_creator else self.lowest_resale_price or None
 
+    def copy_with_displayed_price(self, price: int | None) -> "ItemRecord":
+        if self.is_limited and self.units_available == 0:
+            return replace(self, lowest_resale_price=price)
+        return replace(self, price=price, is_off_sale=price is None)
+
 
 class Dataset:
     def __init__(self) -> None:
         self.games: dict[int, GameRecord] = {}
         # Keyed by (item_type, id), since assets and bundles have separate ID spaces.
         self.items: dict[tuple[str, int], ItemRecord] = {}
+        # Prices that stay in place while time passes. None takes the item off sale.
+        self.price_overrides: dict[tuple[str, int], int | None] = {}
+        self._original_items: dict[tuple[str, int], ItemRecord] = {}
 
     def update_records(self, now: datetime) -> None:
-        """Called before each response, for datasets whose counters change with time."""
+        """Called before each response. Subclasses first set their counters for `now`."""
+        for key, price in list(self.price_overrides.items()):
+            original = self._original_items.setdefault(key, self.items[key])
+            self.items[key] = original.copy_with_displayed_price(price)
+
+    def clear_price_overrides(self) -> None:
+        self.price_overrides.clear()
+        self.items.update(self._original_items)

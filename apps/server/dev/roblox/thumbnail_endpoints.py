@@ -33,7 +33,7 @@ def get_image(dataset: Dataset, request: httpx.Request) -> httpx.Response:
     record = _find_record(dataset, target_type, int(target_id))
     if record is None:
         raise RefusedRequestError("NotFound", status_code=404)
-    content = render_thumbnail(seed=target_id, glyph_name=record.glyph_name)
+    content = render_thumbnail(target_id=int(target_id), glyph_name=record.glyph_name)
     return httpx.Response(200, content=content, headers={"content-type": "image/png"})
 
 

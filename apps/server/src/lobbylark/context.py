@@ -4,9 +4,10 @@ from dataclasses import dataclass, field
 
 from sqlalchemy import Engine
 
-from lobbylark.clock import Clock
+from lobbylark.clock import Clock, SystemClock
+from lobbylark.database import create_database_engine
 from lobbylark.rate_limits import ClientRateLimiter
-from lobbylark.roblox.client import RobloxClient
+from lobbylark.roblox.client import RobloxClient, create_roblox_client
 from lobbylark.settings import Settings
 
 
@@ -17,3 +18,13 @@ class Context:
     engine: Engine
     roblox: RobloxClient
     rate_limiter: ClientRateLimiter = field(default_factory=ClientRateLimiter)
+
+
+def create_context(settings: Settings) -> Context:
+    clock = SystemClock()
+    return Context(
+        settings=settings,
+        clock=clock,
+        engine=create_database_engine(str(settings.database_url)),
+        roblox=create_roblox_client(settings=settings, clock=clock),
+    )

@@ -34,9 +34,6 @@ class RobloxClient:
         """Return a client that shares this one's pacing, but fails within seconds."""
         return RobloxClient(replace(self._http, policy=HANDLER_POLICY))
 
-    def close(self) -> None:
-        self._http.client.close()
-
     def fetch_charts(self) -> ChartsResult:
         return charts.fetch_charts(self._http)
 
