@@ -54,10 +54,10 @@ def test_xp_follows_the_tier(client):
 
 
 def test_edited_file_is_served_after_a_start(app, config_directory):
-    replace_text(config_directory / "missions.toml", "Daily check-in", "Say hello")
+    replace_text(config_directory / "missions.toml", "Scout 3 games", "Look around")
 
     with TestClient(app) as client:
-        assert client.get("/config").json()["missions"][0]["title"] == "Say hello"
+        assert client.get("/config").json()["missions"][0]["title"] == "Look around"
 
 
 def test_invalid_file_stops_the_start(app, config_directory):

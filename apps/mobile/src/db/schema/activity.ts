@@ -19,6 +19,7 @@ export const ACTIVITY_KINDS = [
   'report_opened',
   'creator_opened',
   'code_shared',
+  'referral_completed',
   'session_logged',
   ...SHARE_ACTIVITY_KINDS,
 ] as const;

@@ -1,0 +1,93 @@
+import trophy from '@iconify-icons/game-icons/trophy';
+import { useState } from 'react';
+
+import type { AchievementCategory } from '@/api/generated/types.gen';
+import { Chip } from '@/components/chip';
+import { EmptyState } from '@/components/empty-state';
+import { FilterChips } from '@/components/filter-chips';
+import { Header } from '@/components/header';
+import { ListScreen } from '@/components/list-screen';
+import type { Option } from '@/components/option';
+import { Skeleton, SkeletonCard } from '@/components/skeleton';
+import { Column, Row } from '@/components/stack';
+import { useIsLargeText } from '@/components/use-is-large-text';
+import { LocalReadError } from '@/features/missions/local-read-error';
+
+import { AchievementCard } from './achievement-card';
+import { useAchievementProgress, useAchievementSummary } from './achievement-queries';
+import { XpBar } from './xp-bar';
+
+type CategoryFilter = AchievementCategory | 'all';
+
+const CATEGORY_OPTIONS: Option<CategoryFilter>[] = [
+  { value: 'all', label: 'All' },
+  { value: 'explore', label: 'Explore' },
+  { value: 'coach', label: 'Coach' },
+  { value: 'missions', label: 'Missions' },
+  { value: 'social', label: 'Social' },
+  { value: 'creator', label: 'Creator' },
+  { value: 'stats', label: 'Stats' },
+];
+
+function AchievementsHeader() {
+  const summary = useAchievementSummary();
+
+  return (
+    <Header
+      hasBackButton
+      title="Achievements"
+      subtitle={summary && `${summary.unlockedCount} of ${summary.totalCount} unlocked`}
+      actions={summary && <Chip variant="glass" label={`Level ${summary.level}`} />}
+    >
+      {summary && <XpBar summary={summary} />}
+    </Header>
+  );
+}
+
+function GridSkeleton() {
+  const cell = (
+    <Column isFlexible>
+      <SkeletonCard />
+    </Column>
+  );
+  return (
+    <Skeleton label="Loading achievements">
+      {[0, 1, 2].map((rowIndex) => (
+        <Row key={rowIndex}>
+          {cell}
+          {cell}
+        </Row>
+      ))}
+    </Skeleton>
+  );
+}
+
+export function AchievementsScreen() {
+  const [category, setCategory] = useState<CategoryFilter>('all');
+  const { entries, isError, refetch } = useAchievementProgress();
+  const isLargeText = useIsLargeText();
+
+  function renderEmptyState() {
+    if (isError) return <LocalReadError onRetry={refetch} />;
+    if (!entries) return <GridSkeleton />;
+    return <EmptyState icon={trophy} title="Nothing here yet" message="Try another category." />;
+  }
+
+  return (
+    <ListScreen
+      header={<AchievementsHeader />}
+      data={entries?.filter((entry) => category === 'all' || entry.category === category)}
+      numColumns={isLargeText ? 1 : 2}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <AchievementCard achievement={item} />}
+      empty={renderEmptyState()}
+    >
+      <FilterChips
+        label="Category"
+        options={CATEGORY_OPTIONS}
+        value={category}
+        onChange={setCategory}
+      />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,97 @@
+// The values that `progressMetricKey` can name, computed from the user's records.
+import { count, countDistinct, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Orm } from '@/db/database';
+import { activityTable, SHARE_ACTIVITY_KINDS, type ActivityKind } from '@/db/schema/activity';
+import { alertTable, watchedItemTable } from '@/db/schema/alerts';
+import { dnaProfileTable } from '@/db/schema/coach';
+import { earningEntryTable } from '@/db/schema/creator';
+import { savedGameTable } from '@/db/schema/games';
+import { missionStateTable } from '@/db/schema/missions';
+import { friendTable, playSessionTable } from '@/db/schema/profile';
+import { readMissionDays } from '@/features/missions/mission-queries';
+import { calculateWallet, type Wallet } from '@/features/missions/wallet';
+import type { LocalDate } from '@/lib/dates';
+
+interface Aggregate {
+  table: SQLiteTable;
+  value: SQL<number>;
+  filter?: SQL;
+}
+
+function countRows(table: SQLiteTable, filter?: SQL): Aggregate {
+  return { table, value: count(), filter };
+}
+
+function countActivity(kind: ActivityKind, column: 'subjectId' | 'date'): Aggregate {
+  const value = countDistinct(activityTable[column]);
+  return { table: activityTable, value, filter: eq(activityTable.kind, kind) };
+}
+
+const playedGameCount = countDistinct(
+  sql`coalesce(${playSessionTable.universeId}, lower(${playSessionTable.gameName}))`,
+);
+
+const AGGREGATES = {
+  opened_game_count: countActivity('game_opened', 'subjectId'),
+  opened_item_count: countActivity('item_opened', 'subjectId'),
+  opened_metric_count: countActivity('metric_opened', 'subjectId'),
+  opened_report_count: countActivity('report_opened', 'subjectId'),
+  referral_count: countActivity('referral_completed', 'subjectId'),
+  picks_day_count: countActivity('picks_opened', 'date'),
+  invite_day_count: countActivity('code_shared', 'date'),
+  creator_day_count: countActivity('creator_opened', 'date'),
+  share_count: countRows(activityTable, inArray(activityTable.kind, SHARE_ACTIVITY_KINDS)),
+  saved_game_count: countRows(savedGameTable),
+  watched_item_count: countRows(watchedItemTable),
+  completed_quiz_count: countRows(dnaProfileTable),
+  alert_count: countRows(alertTable),
+  friend_count: countRows(friendTable),
+  earning_month_count: { table: earningEntryTable, value: countDistinct(earningEntryTable.month) },
+  earning_source_count: {
+    table: earningEntryTable,
+    value: countDistinct(earningEntryTable.source),
+  },
+  session_day_count: { table: playSessionTable, value: countDistinct(playSessionTable.date) },
+  played_genre_count: { table: playSessionTable, value: countDistinct(playSessionTable.genre) },
+  played_game_count: { table: playSessionTable, value: playedGameCount },
+  creative_game_count: {
+    table: playSessionTable,
+    value: playedGameCount,
+    filter: inArray(playSessionTable.genre, ['Adventure', 'Other']),
+  },
+} satisfies Record<string, Aggregate>;
+
+const WALLET_FIELDS = {
+  best_streak: 'bestStreak',
+  completed_mission_count: 'completedMissionCount',
+  full_day_count: 'fullDayCount',
+  coin_count: 'coins',
+} as const satisfies Record<string, keyof Wallet>;
+
+export type MetricKey = keyof typeof AGGREGATES | keyof typeof WALLET_FIELDS;
+
+const METRIC_KEYS = new Set([...Object.keys(AGGREGATES), ...Object.keys(WALLET_FIELDS)]);
+
+export const METRIC_TABLES = [
+  ...new Set([missionStateTable, ...Object.values(AGGREGATES).map(({ table }) => table)]),
+];
+
+export function isMetricKey(key: string): key is MetricKey {
+  return METRIC_KEYS.has(key);
+}
+
+export async function readMetricValues(orm: Orm, today: LocalDate): Promise<Map<string, number>> {
+  const aggregates = Object.entries<Aggregate>(AGGREGATES);
+  // One statement with a subquery for each aggregate, to cross the native bridge once.
+  const subqueries = aggregates.map(([, { table, value, filter }]) =>
+    orm.select({ value }).from(table).where(filter),
+  );
+  const [row] = await orm.values<number[]>(sql`select ${sql.join(subqueries, sql`, `)}`);
+  const wallet = calculateWallet(await readMissionDays(orm), today);
+  return new Map([
+    ...aggregates.map(([key], index) => [key, row?.[index] ?? 0] as const),
+    ...Object.entries(WALLET_FIELDS).map(([key, field]) => [key, wallet[field]] as const),
+  ]);
+}

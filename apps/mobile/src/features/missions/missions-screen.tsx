@@ -1,0 +1,123 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, type Href } from 'expo-router';
+import Trophy from 'lucide-react-native/icons/trophy';
+
+import type { MissionId } from '@/api/generated/types.gen';
+import { Header } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { Screen } from '@/components/screen';
+import { Skeleton, SkeletonCard, SkeletonRows } from '@/components/skeleton';
+import { Text } from '@/components/text';
+import { useOperatorConfig } from '@/features/config/use-operator-config';
+import { useServices } from '@/services/services-context';
+import { useNow, useToday } from '@/services/use-time';
+
+import { announcePayouts } from './announce-payouts';
+import { LocalReadError } from './local-read-error';
+import { MissionCard } from './mission-card';
+import { useDayRecords, useMissionDays, useWallet } from './mission-queries';
+import { MissionLinks } from './mission-links';
+import { MultiplierBanner } from './multiplier-banner';
+import { checkIn } from './payouts';
+import { ReminderPrompt } from './reminder-prompt';
+import { formatTimeUntilReset } from './reset-countdown';
+import { StreakCard } from './streak-card';
+import { CoinChip } from './wallet-chips';
+
+const ROUTES_BY_MISSION_ID = {
+  offer: '/offers',
+  invite: '/invite',
+  scout: '/',
+  coach: '/coach',
+  share: '/',
+  log: '/sessions/new',
+} as const satisfies Partial<Record<MissionId, Href>>;
+
+function MissionsHeader() {
+  const now = useNow();
+  const wallet = useWallet();
+
+  return (
+    <Header
+      hasOverlap
+      title="Missions"
+      subtitle={`New missions in ${formatTimeUntilReset(now)}`}
+      actions={
+        <>
+          {wallet && <CoinChip coins={wallet.coins} />}
+          <IconButton
+            icon={Trophy}
+            label="Achievements"
+            onPress={() => router.push('/achievements')}
+          />
+        </>
+      }
+    />
+  );
+}
+
+function MissionsContent() {
+  const { database } = useServices();
+  const config = useOperatorConfig();
+  const today = useToday();
+  const wallet = useWallet();
+  const daysQuery = useMissionDays();
+  const recordsQuery = useDayRecords(today);
+  const { mutate: saveCheckIn } = useMutation({
+    mutationFn: () => database.write((transaction) => checkIn(transaction, config)),
+    onSuccess: announcePayouts,
+  });
+
+  function startMission(id: MissionId): void {
+    if (id === 'checkin') saveCheckIn();
+    else router.navigate(ROUTES_BY_MISSION_ID[id]);
+  }
+
+  if (daysQuery.isError || recordsQuery.isError) {
+    return (
+      <LocalReadError onRetry={() => Promise.all([daysQuery.refetch(), recordsQuery.refetch()])} />
+    );
+  }
+  const days = daysQuery.data;
+  const records = recordsQuery.data;
+  if (!wallet || !days || !records) {
+    return (
+      <Skeleton label="Loading missions">
+        <SkeletonCard />
+        <SkeletonRows />
+      </Skeleton>
+    );
+  }
+  return (
+    <>
+      <StreakCard
+        wallet={wallet}
+        days={days}
+        today={today}
+        onCheckIn={() => startMission('checkin')}
+      />
+      <MultiplierBanner day={days.find(({ date }) => date === today)} />
+      {config.missions.map((mission) => (
+        <MissionCard
+          key={mission.id}
+          mission={mission}
+          records={records}
+          onStart={() => startMission(mission.id)}
+        />
+      ))}
+      {wallet.streak > 0 && <ReminderPrompt />}
+      <MissionLinks />
+      <Text variant="caption" align="center">
+        Coins are just for fun. They have no cash value and can’t be swapped for anything.
+      </Text>
+    </>
+  );
+}
+
+export function MissionsScreen() {
+  return (
+    <Screen header={<MissionsHeader />}>
+      <MissionsContent />
+    </Screen>
+  );
+}
