@@ -13,8 +13,11 @@ CREATE TABLE `alert` (
 	`modifiedAt` integer NOT NULL,
 	`itemId` text NOT NULL,
 	`itemName` text NOT NULL,
+	`kind` text NOT NULL,
 	`oldPrice` integer NOT NULL,
 	`newPrice` integer NOT NULL,
+	`priceType` text NOT NULL,
+	`inflationWarning` text,
 	`createdAt` text NOT NULL,
 	`read` integer NOT NULL
 );
@@ -24,7 +27,8 @@ CREATE TABLE `watch_state` (
 	`modifiedAt` integer NOT NULL,
 	`baselinePrice` integer,
 	`baselinePriceType` text,
-	`lastAlertAt` text
+	`lastAlertAt` text,
+	`isTargetAnnounced` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `watched_item` (
