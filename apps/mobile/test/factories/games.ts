@@ -8,7 +8,7 @@ import type {
 
 import { TEST_NOW } from '../database';
 
-const FETCHED_AT = new Date(TEST_NOW).toISOString();
+const FETCHED_AT = TEST_NOW.toISOString();
 
 export function buildGame(overrides: Partial<GameSummary> = {}): GameSummary {
   return {
@@ -61,7 +61,7 @@ export function buildGameDetail(overrides: GameDetailOverrides = {}): GameDetail
       hourlyPoints: [point],
       updateTimes: [],
       peakPlaying: point.playing,
-      recordPoint: point,
+      recordPlaying: point.playing,
       averageSessionMinutes: null,
       ...overrides.history,
     },

@@ -21,10 +21,12 @@ export interface WeekHour {
   weekdayIndex: number;
   hour: number;
   meanPlaying: number;
+  /** 0 for the quietest hour, and 1 for the busiest. */
+  intensity: number;
 }
 
-/** Averages `points` by local weekday and hour, busiest first. Null when they cover too little. */
-export function rankWeekHours(points: readonly PlayerPoint[]): WeekHour[] | null {
+/** Keys each mean by the local hour of the week, where 0 is Monday at midnight. */
+function averageByWeekHour(points: readonly PlayerPoint[]): Map<number, number> {
   const totalsByIndex = new Map<number, { sum: number; count: number }>();
   for (const point of points) {
     const time = new Date(point.at);
@@ -32,12 +34,21 @@ export function rankWeekHours(points: readonly PlayerPoint[]): WeekHour[] | null
     const { sum, count } = totalsByIndex.get(index) ?? { sum: 0, count: 0 };
     totalsByIndex.set(index, { sum: sum + point.playing, count: count + 1 });
   }
-  if (totalsByIndex.size < MIN_COVERED_HOUR_COUNT) return null;
+  return new Map(Array.from(totalsByIndex, ([index, { sum, count }]) => [index, sum / count]));
+}
 
-  return Array.from(totalsByIndex, ([index, { sum, count }]) => ({
+/** Orders the local hours of the week, busiest first. Null when `points` cannot tell them apart. */
+export function rankWeekHours(points: readonly PlayerPoint[]): WeekHour[] | null {
+  const meansByIndex = averageByWeekHour(points);
+  const minMean = Math.min(...meansByIndex.values());
+  const maxMean = Math.max(...meansByIndex.values());
+  if (meansByIndex.size < MIN_COVERED_HOUR_COUNT || minMean === maxMean) return null;
+
+  return Array.from(meansByIndex, ([index, meanPlaying]) => ({
     weekdayIndex: Math.floor(index / HOURS_PER_DAY),
     hour: index % HOURS_PER_DAY,
-    meanPlaying: sum / count,
+    meanPlaying,
+    intensity: (meanPlaying - minMean) / (maxMean - minMean),
   })).sort((first, second) => second.meanPlaying - first.meanPlaying);
 }
 

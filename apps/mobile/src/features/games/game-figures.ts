@@ -5,9 +5,11 @@ import { format } from 'date-fns/format';
 import type { GameHistory, GameState } from '@/api/generated/types.gen';
 
 export const HISTORY_DAY_COUNT = 30;
-export const MIN_VOTE_COUNT = 10;
+export const MAX_EARNINGS_INDEX = 100;
+export const EARNINGS_INDEX_EXPLANATION =
+  'Players now, weighted by how often visitors favorite the game. It compares games, from 0 to 100. Playing does not pay Robux.';
 
-const MAX_EARNINGS_INDEX = 100;
+const MIN_VOTE_COUNT = 10;
 const MIN_SHOWN_EARNINGS_INDEX = 0.1;
 
 const MATURITY_LABELS: Record<string, string> = {

@@ -1,6 +1,6 @@
-import { desc } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
-import type { Transaction } from '@/db/database';
+import type { Orm, Transaction } from '@/db/database';
 import { useLocalQuery } from '@/db/local-queries';
 import { deleteRecord, findRecord, saveRecord } from '@/db/records';
 import { savedGameTable } from '@/db/schema/games';
@@ -18,17 +18,26 @@ export interface SavedGame extends GameIdentity {
   savedAt: string;
 }
 
+function selectSavedGames(orm: Orm) {
+  const { id, placeId, name, genre, savedAt } = savedGameTable;
+  return orm.select({ universeId: id, placeId, name, genre, savedAt }).from(savedGameTable);
+}
+
 /** Returns the saved games, newest first. */
 export function useSavedGames() {
-  const { id, placeId, name, genre, savedAt } = savedGameTable;
   return useLocalQuery<SavedGame[]>({
     key: ['saved-games'],
     tables: [savedGameTable],
-    read: (orm) =>
-      orm
-        .select({ universeId: id, placeId, name, genre, savedAt })
-        .from(savedGameTable)
-        .orderBy(desc(savedAt)),
+    read: (orm) => selectSavedGames(orm).orderBy(desc(savedGameTable.savedAt)),
+  });
+}
+
+export function useSavedGame(universeId: string) {
+  return useLocalQuery<SavedGame | null>({
+    key: ['saved-games', universeId],
+    tables: [savedGameTable],
+    read: async (orm) =>
+      (await selectSavedGames(orm).where(eq(savedGameTable.id, universeId)))[0] ?? null,
   });
 }
 

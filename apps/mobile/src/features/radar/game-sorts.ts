@@ -1,7 +1,9 @@
 import type { GameSummary } from '@/api/generated/types.gen';
+import { EARNINGS_INDEX_EXPLANATION } from '@/features/games/game-figures';
 
 /** Added to yesterday's count, so that 3 players becoming 30 is not the day's biggest rise. */
-export const RISING_PRIOR_PLAYER_COUNT = 5000;
+const RISING_PRIOR_PLAYER_COUNT = 5000;
+const MISSING_SCORE = Number.MIN_SAFE_INTEGER;
 
 export const SORT_KEYS = ['earningsIndex', 'players', 'topEarning', 'rising'] as const;
 
@@ -9,7 +11,7 @@ export type SortKey = (typeof SORT_KEYS)[number];
 
 interface GameSort {
   label: string;
-  hint: string;
+  description: string;
   /** Higher is better. Null when the game has no value for this sort. */
   getScore: (game: GameSummary) => number | null;
 }
@@ -28,31 +30,37 @@ function calculateRisingScore(game: GameSummary): number | null {
 export const GAME_SORTS: Record<SortKey, GameSort> = {
   earningsIndex: {
     label: 'Earnings index',
-    hint: 'Earnings index is an estimate',
+    description: EARNINGS_INDEX_EXPLANATION,
     getScore: (game) => game.earningsIndex,
   },
   players: {
     label: 'Players',
-    hint: 'Most players right now',
+    description: 'How many people are in the game right now.',
     getScore: (game) => game.playing,
   },
   topEarning: {
     label: 'Top Earning',
-    hint: 'In Roblox’s own order',
+    description: 'Roblox’s own chart of the games that earn the most.',
     getScore: ({ topEarningRank }) => (topEarningRank === null ? null : -topEarningRank),
   },
   rising: {
     label: 'Rising',
-    hint: 'Growing most in 24 hours',
+    description: 'Growth in 24 hours. A game needs a real crowd to rank high.',
     getScore: calculateRisingScore,
   },
 };
 
+export interface RankedGame {
+  game: GameSummary;
+  /** The position from 1, or null when the sort has no score for the game. */
+  rank: number | null;
+}
+
 /** The sort is stable, so ties and games without a score keep the server's rank order. */
-export function sortGames(games: readonly GameSummary[], sortKey: SortKey): GameSummary[] {
+export function rankGames(games: readonly GameSummary[], sortKey: SortKey): RankedGame[] {
   const { getScore } = GAME_SORTS[sortKey];
   return games
-    .map((game) => ({ game, score: getScore(game) ?? -Number.MAX_VALUE }))
-    .sort((first, second) => second.score - first.score)
-    .map(({ game }) => game);
+    .map((game) => ({ game, score: getScore(game) }))
+    .sort((first, second) => (second.score ?? MISSING_SCORE) - (first.score ?? MISSING_SCORE))
+    .map(({ game, score }, index) => ({ game, rank: score === null ? null : index + 1 }));
 }

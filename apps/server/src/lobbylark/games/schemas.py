@@ -48,7 +48,7 @@ class GameHistory(ApiModel):
     hourly_points: list[PlayerPoint] = Field(description="Hourly means of 30 days")
     update_times: list[datetime] = Field(description="Creator updates of 30 days")
     peak_playing: int = Field(description="The highest sample of 30 days")
-    record_point: PlayerPoint | None = Field(description="The highest sample, at its UTC day")
+    record_playing: int = Field(description="The highest sample of all stored days")
     average_session_minutes: OneDecimal | None = Field(description="Estimated over 7 days")
 
 

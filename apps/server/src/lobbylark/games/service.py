@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, func, select
 
 from lobbylark.errors import NotFoundError
 from lobbylark.games.insights import Reading, estimate_session_minutes
@@ -65,7 +65,7 @@ def build_game_history(*, session: Session, game: Game) -> GameHistory:
         hourly_points=[PlayerPoint(at=row.started_at, playing=row.playing) for row in rollups],
         update_times=list_update_times(session=session, game=game),
         peak_playing=max((rollup.peak_playing for rollup in rollups), default=game.playing),
-        record_point=find_record_point(session=session, game=game),
+        record_playing=find_record_playing(session=session, game=game),
         average_session_minutes=estimate_session_minutes(readings),
     )
 
@@ -100,11 +100,8 @@ def list_update_times(*, session: Session, game: Game) -> list[datetime]:
     )
 
 
-def find_record_point(*, session: Session, game: Game) -> PlayerPoint | None:
-    rollup = session.exec(
-        select(GameDailyRollup)
-        .where(GameDailyRollup.universe_id == game.universe_id)
-        .order_by(col(GameDailyRollup.peak_playing).desc(), col(GameDailyRollup.started_at))
-        .limit(1)
-    ).first()
-    return PlayerPoint(at=rollup.started_at, playing=rollup.peak_playing) if rollup else None
+def find_record_playing(*, session: Session, game: Game) -> int:
+    statement = select(func.max(GameDailyRollup.peak_playing)).where(
+        GameDailyRollup.universe_id == game.universe_id
+    )
+    return session.exec(statement).one() or game.playing

@@ -1,0 +1,1 @@
+export { GameDetailScreen as default } from '@/features/games/game-detail-screen';
