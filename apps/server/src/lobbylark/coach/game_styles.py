@@ -46,8 +46,8 @@ STYLE_BY_ROBLOX_GENRE: dict[str | None, GameStyle] = {
     "Morph Roleplay": GameStyle("roleplay game", "lets you be someone new", (CREATIVE, SOCIAL)),
     "Animal Sim": GameStyle("roleplay game", "lets you live as an animal", (CREATIVE, SOCIAL)),
     "Roleplay & Avatar Sim": GameStyle("roleplay game", "lets you play a part", (CREATIVE, SOCIAL)),
-    "Pet Care": GameStyle("pet game", "gives you pets to collect and raise", (TRADING, SOCIAL)),
-    "Avatar Shopping": GameStyle("avatar game", "has items to browse", (TRADING, CREATIVE)),
+    "Pet Care": GameStyle("pet game", "gives you pets to raise", (TRADING, SOCIAL, CREATIVE)),
+    "Shopping": GameStyle("avatar game", "has items to browse", (TRADING, CREATIVE)),
     "Social": GameStyle("hangout", "is made for meeting up", (SOCIAL,)),
     "Party & Casual": GameStyle("party game", "is easy to jump into together", (SOCIAL,)),
     "Minigame": GameStyle("party game", "is made of quick rounds", (SOCIAL,)),
@@ -55,7 +55,7 @@ STYLE_BY_ROBLOX_GENRE: dict[str | None, GameStyle] = {
     "Quiz": GameStyle("quiz", "tests what everyone knows", (SOCIAL,)),
     "Sports": GameStyle("sports game", "is better with a rival or a teammate", (SOCIAL,)),
     "Board & Card Games": GameStyle("tabletop game", "saves you a seat", (SOCIAL,)),
-    "Racing": GameStyle("racer", "is all about speed"),
+    "Racing": GameStyle("racer", "is better with a rival", (SOCIAL,)),
     "Action": GameStyle("action game", "tests your reflexes"),
     "Battlegrounds & Fighting": GameStyle("fighting game", "rewards sharp timing"),
     "Open World Action": GameStyle("action game", "lets you roam an open world"),
@@ -80,4 +80,9 @@ STYLE_BY_ROBLOX_GENRE: dict[str | None, GameStyle] = {
 
 
 def get_game_style(game: Game) -> GameStyle:
-    return STYLE_BY_ROBLOX_GENRE.get(game.roblox_genre, STYLE_BY_GENRE[game.genre])
+    """Return the style of the most specific label that has one."""
+    return (
+        STYLE_BY_ROBLOX_GENRE.get(game.roblox_subgenre)
+        or STYLE_BY_ROBLOX_GENRE.get(game.roblox_genre)
+        or STYLE_BY_GENRE[game.genre]
+    )

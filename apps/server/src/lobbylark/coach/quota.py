@@ -52,7 +52,7 @@ def check_quota(*, session: Session, claim: QuotaClaim) -> list[UUID]:
         DailyPicksUsage.install_id == claim.install_id,
         DailyPicksUsage.local_date == claim.local_date,
     )
-    request_ids = session.exec(statement).first() or []
+    request_ids = list(session.exec(statement).first() or [])
     if claim.request_id in request_ids:
         return request_ids
     if len(request_ids) > MAX_REGENERATION_COUNT:
