@@ -5,9 +5,11 @@ import Constants from 'expo-constants';
 import { z } from 'zod';
 
 import { App } from '@/app-root';
+import { defineAlertTask } from '@/features/alerts/price-check';
 import { createDeviceServices } from '@/services/device-services';
 
 const { apiUrl } = z.object({ apiUrl: z.string() }).parse(Constants.expoConfig?.extra);
 const services = createDeviceServices(apiUrl);
 
+defineAlertTask(services);
 registerRootComponent(() => <App services={services} />);

@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import getPort from 'get-port';
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../apps/server');
+const DEFAULT_OPTIONS = ['--temporary', '--game-count', '60', '--item-count', '60'];
 const POLL_INTERVAL_MS = 250;
 
 /** The real server, started by its dev entry point on a temporary database. */
@@ -26,7 +27,7 @@ export class DevServer {
     const port = await getPort({ host: '127.0.0.1' });
     const child = spawn(
       path.join(SERVER_DIRECTORY, '.venv/bin/python'),
-      ['-m', 'dev.main', '--port', String(port), '--temporary', ...options],
+      ['-m', 'dev.main', '--port', String(port), ...DEFAULT_OPTIONS, ...options],
       { cwd: SERVER_DIRECTORY },
     );
     const server = new DevServer(`http://127.0.0.1:${port}`, child);

@@ -19,7 +19,7 @@ export class Phone {
       (previewOptions) => {
         globalThis.previewOptions = previewOptions;
       },
-      { apiUrl: this.apiUrl, ...options },
+      { apiUrl: this.apiUrl, isPanelHidden: true, ...options },
     );
   }
 

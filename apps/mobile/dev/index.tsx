@@ -4,8 +4,10 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
 import { App } from '@/app-root';
+import { defineAlertTask } from '@/features/alerts/price-check';
 
 import { createBrowserStandIns, createDevServices, getDevServerUrl } from './dev-services';
+import { DevPanel } from './panel/dev-panel';
 import { createPreviewHandle } from './preview-handle';
 
 const options = globalThis.previewOptions;
@@ -18,4 +20,10 @@ if (standIns) {
   globalThis.preview = createPreviewHandle({ ...devServices, ...standIns });
 }
 
-registerRootComponent(() => <App services={services} />);
+defineAlertTask(services);
+registerRootComponent(() => (
+  <>
+    <App services={services} />
+    {!options?.isPanelHidden && <DevPanel services={services} fakePush={standIns?.push} />}
+  </>
+));

@@ -6,6 +6,7 @@ import type { BrowserStandIns, DevServices } from './dev-services';
 
 export interface PreviewOptions {
   apiUrl: string;
+  isPanelHidden: boolean;
   pushPermission?: BrowserStandIns['push']['permission'];
 }
 

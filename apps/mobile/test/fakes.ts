@@ -51,7 +51,7 @@ export function createFakeFileStore(): FakeFileStore {
       const bytes = fileStore.bytesToPick;
       return bytes && { sizeBytes: bytes.length, readBytes: async () => bytes };
     },
-    deleteFiles() {
+    async deleteFiles() {
       fileStore.sharedFiles = [];
     },
   };

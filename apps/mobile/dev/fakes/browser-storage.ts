@@ -30,7 +30,7 @@ export function createBrowserFileStore(): FileStore {
         readBytes: async () => new Uint8Array(await file.arrayBuffer()),
       };
     },
-    deleteFiles() {
+    async deleteFiles() {
       for (const url of objectUrls.splice(0)) URL.revokeObjectURL(url);
     },
   };

@@ -23,9 +23,11 @@ export const settingsQuery: LocalQuery<Settings> = {
   read: readSettings,
 };
 
-/** The root layout reads the settings before it shows any screen. */
-export function useSettings(): Settings | undefined {
-  return useLocalQuery(settingsQuery).data;
+const DEFAULT_SETTINGS = settingsSchema.parse({});
+
+/** The root layout reads the stored settings before it shows any screen. */
+export function useSettings(): Settings {
+  return useLocalQuery(settingsQuery).data ?? DEFAULT_SETTINGS;
 }
 
 export function useSaveSettings() {

@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import * as Sharing from 'expo-sharing';
 
 const UTI_BY_MIME_TYPE = {
@@ -27,8 +28,8 @@ export interface FileStore {
   shareFile: (file: TextFile) => Promise<void>;
   /** Returns null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
-  /** Deletes the app's copies of shared and picked files. */
-  deleteFiles: () => void;
+  /** Deletes cached thumbnails and the app's copies of shared and picked files. */
+  deleteFiles: () => Promise<void>;
 }
 
 export const deviceFileStore: FileStore = {
@@ -45,7 +46,8 @@ export const deviceFileStore: FileStore = {
     const file = new File(asset.uri);
     return { sizeBytes: file.size, readBytes: () => file.bytes() };
   },
-  deleteFiles() {
+  async deleteFiles() {
+    await Image.clearDiskCache();
     for (const name of [EXPORT_DIRECTORY_NAME, PICKER_DIRECTORY_NAME]) {
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();

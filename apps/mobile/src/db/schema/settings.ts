@@ -5,6 +5,8 @@ import { z } from 'zod';
 import { defineRecordType, recordColumns } from '../record-type';
 import { MAX_ROBUX_AMOUNT } from './creator';
 
+export const THRESHOLD_RANGE = { min: 1, max: MAX_ROBUX_AMOUNT };
+
 export const settingsSchema = z.object({
   alertNotifications: z.boolean().default(true),
   weeklyReportNotifications: z.boolean().default(true),
@@ -12,7 +14,7 @@ export const settingsSchema = z.object({
   missionReminderNotifications: z.boolean().default(true),
   adConsent: z.boolean().default(false),
   creatorMode: z.boolean().default(false),
-  threshold: z.int().min(1).max(MAX_ROBUX_AMOUNT).default(30_000),
+  threshold: z.int().min(THRESHOLD_RANGE.min).max(THRESHOLD_RANGE.max).default(30_000),
   commissionPct: z.number().min(0).max(100).default(70),
 });
 

@@ -9,6 +9,7 @@ import { getErrorMessage } from '@/api/errors';
 import { createQueryClient } from '@/api/query-client';
 import { showToast, ToastHost } from '@/components/toast';
 import { invalidateQueriesOnWrite } from '@/db/local-queries';
+import { AccountProvider } from '@/features/account/account-context';
 import { useServices } from '@/services/services-context';
 import { paperTheme } from '@/theme/paper-theme';
 import { colors } from '@/theme/tokens';
@@ -38,7 +39,7 @@ export function AppProviders({ children }: PropsWithChildren) {
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={paperTheme}>
-            {children}
+            <AccountProvider>{children}</AccountProvider>
             <ToastHost />
           </PaperProvider>
         </QueryClientProvider>
