@@ -1,0 +1,31 @@
+import type { PriceAlert } from '@/db/schema/alerts';
+import { formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
+import { formatChange, formatInteger } from '@/lib/format';
+
+import { getSpikePrice, SPIKE_PCT, type Target } from './alert-rules';
+
+/** Returns what happened, such as "Jumped +16.0%", without the item's name. */
+export function describeAlertEvent({ kind, oldPrice, newPrice }: PriceAlert): string {
+  if (kind === 'above') return 'Rose to your target';
+  if (kind === 'below') return 'Dropped to your target';
+  return `Jumped ${formatChange(((newPrice - oldPrice) * 100) / Math.max(oldPrice, 1))}`;
+}
+
+export function describeAlertPrices({ oldPrice, newPrice, priceType }: PriceAlert): string {
+  const label = PRICE_TYPE_LABELS[priceType];
+  return oldPrice === newPrice
+    ? `${label} is ${formatPrice(newPrice)}`
+    : `${label} went from ${formatPrice(oldPrice)} to ${formatPrice(newPrice)}`;
+}
+
+export function describeSpikeTrigger(baselinePrice: number | null): string {
+  const spikePrice = getSpikePrice(baselinePrice);
+  return spikePrice === null
+    ? 'Alerts start once it has a price'
+    : `Alert at ${formatInteger(spikePrice)} or more (+${SPIKE_PCT}%)`;
+}
+
+export function describeTarget({ targetPrice, targetDirection }: Target): string | null {
+  if (targetPrice === null || targetDirection === null) return null;
+  return `${formatInteger(targetPrice)} or ${targetDirection === 'above' ? 'more' : 'less'}`;
+}

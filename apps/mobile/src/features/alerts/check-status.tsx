@@ -1,0 +1,47 @@
+import BellOff from 'lucide-react-native/icons/bell-off';
+
+import { LinkRow, RowGroup } from '@/components/list-row';
+import { Text } from '@/components/text';
+import { formatAge } from '@/lib/dates';
+import { useServices } from '@/services/services-context';
+import { usePushPermission } from '@/services/use-push-permission';
+import { useNow } from '@/services/use-time';
+import { colors } from '@/theme/tokens';
+
+import { useWatchedPrices } from './use-price-alerts';
+import { useWatches } from './watches';
+
+/** Returns "Last checked 4 min ago", or undefined while nothing is watched or checked. */
+export function useLastCheckedLabel(): string | undefined {
+  const now = useNow();
+  const checkedAt = useWatchedPrices().data?.checkedAt;
+  const watchCount = useWatches().data?.length ?? 0;
+  if (checkedAt === undefined || watchCount === 0) return undefined;
+  return `Last checked ${formatAge(checkedAt, now)}`;
+}
+
+export function DeniedPermissionNotice() {
+  const { push } = useServices();
+  if (usePushPermission() !== 'denied') return null;
+
+  return (
+    <RowGroup>
+      <LinkRow
+        title="Notifications are off"
+        description="Alerts still show in the app. Enable in system settings"
+        icon={BellOff}
+        color={colors.warning}
+        onPress={() => void push.openSystemSettings()}
+      />
+    </RowGroup>
+  );
+}
+
+export function DeliveryNote() {
+  return (
+    <Text variant="caption" align="center">
+      Prices update about every 10 minutes. While the app is closed, your phone decides when to
+      check, so alerts can arrive late.
+    </Text>
+  );
+}

@@ -1,0 +1,113 @@
+import binoculars from '@iconify-icons/game-icons/binoculars';
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+
+import type { ItemSummary } from '@/api/generated/types.gen';
+import { EmptyState } from '@/components/empty-state';
+import { ErrorState } from '@/components/error-state';
+import { Header } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { ListRow, RowGroup } from '@/components/list-row';
+import { ListScreen } from '@/components/list-screen';
+import { QueryStatus } from '@/components/query-status';
+import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import type { WatchedItem } from '@/db/schema/alerts';
+import { indexNewestItems, useListedItems } from '@/features/items/item-queries';
+import { ItemRow } from '@/features/items/item-row';
+import { ItemThumbnail } from '@/features/items/item-thumbnail';
+
+import { describeSpikeTrigger, describeTarget } from './alert-text';
+import { AlertsButton } from './alerts-button';
+import { DeliveryNote, DeniedPermissionNotice, useLastCheckedLabel } from './check-status';
+import { useWatchedPrices } from './use-price-alerts';
+import { useUnwatchItem } from './use-unwatch-item';
+import { useWatches, type Watch } from './watches';
+
+export function WatchlistScreen() {
+  const watches = useWatches().data ?? [];
+  const pricesQuery = useWatchedPrices();
+  const itemsById = indexNewestItems([...(pricesQuery.data?.items ?? []), ...useListedItems()]);
+  const subtitle = useLastCheckedLabel() ?? 'Items you get alerts for';
+  const unwatchItem = useUnwatchItem();
+  const rows = watches.map((watch) => ({ watch, item: itemsById.get(watch.watchedItem.id) }));
+
+  return (
+    <ListScreen
+      header={
+        <Header title="Watchlist" subtitle={subtitle} hasBackButton actions={<AlertsButton />} />
+      }
+      data={rows}
+      keyExtractor={({ watch }) => watch.watchedItem.id}
+      renderItem={({ item: row }) => <WatchRow {...row} onUnwatch={unwatchItem} />}
+      onRefresh={pricesQuery.refetch}
+      empty={<WatchlistPlaceholder />}
+      footer={rows.length > 0 && <DeliveryNote />}
+    >
+      {rows.length > 0 && (
+        <>
+          <QueryStatus query={pricesQuery} sampledAt={getNewestSampleTime(rows)} />
+          <DeniedPermissionNotice />
+        </>
+      )}
+    </ListScreen>
+  );
+}
+
+function getNewestSampleTime(rows: readonly { item: ItemSummary | undefined }[]) {
+  return rows
+    .flatMap(({ item }) => item?.fetchedAt ?? [])
+    .sort()
+    .at(-1);
+}
+
+interface WatchRowProps {
+  watch: Watch;
+  /** Undefined while neither the server nor the cache has the item. */
+  item: ItemSummary | undefined;
+  onUnwatch: (watchedItem: WatchedItem) => void;
+}
+
+function WatchRow({ watch: { watchedItem, state }, item, onUnwatch }: WatchRowProps) {
+  if (item) {
+    const target = describeTarget(watchedItem);
+    const trigger = describeSpikeTrigger(state.baselinePrice);
+    return <ItemRow item={item} description={target ? `${trigger}\nTarget: ${target}` : trigger} />;
+  }
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<ItemThumbnail itemId={watchedItem.id} size={48} />}
+        title={watchedItem.itemName}
+        description="No price right now"
+        trailing={
+          <IconButton
+            icon={EyeOff}
+            variant="raised"
+            label={`Stop watching ${watchedItem.itemName}`}
+            onPress={() => onUnwatch(watchedItem)}
+          />
+        }
+      />
+    </RowGroup>
+  );
+}
+
+function WatchlistPlaceholder() {
+  const query = useWatches();
+  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
+  if (query.isPending) {
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={4} />
+      </Skeleton>
+    );
+  }
+  return (
+    <EmptyState
+      icon={binoculars}
+      title="Nothing on your watchlist"
+      message="Open an item and turn on Watch value to follow its price."
+      action={{ label: 'Browse items', onPress: () => router.navigate('/economy') }}
+    />
+  );
+}

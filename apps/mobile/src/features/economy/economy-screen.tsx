@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import Eye from 'lucide-react-native/icons/eye';
+import { useDeferredValue, useState } from 'react';
+
+import type { CatalogSegment } from '@/api/generated/types.gen';
+import { Header } from '@/components/header';
+import { IconButton } from '@/components/icon-button';
+import { ListScreen } from '@/components/list-screen';
+import { QueryStatus } from '@/components/query-status';
+import { SearchField } from '@/components/search-field';
+import { Segments } from '@/components/segments';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { SponsorCard } from '@/features/ads/sponsor-card';
+import { AlertsButton } from '@/features/alerts/alerts-button';
+import { CATALOG_SEGMENTS, useItemList } from '@/features/items/item-queries';
+import { ItemRow } from '@/features/items/item-row';
+import { SEGMENT_LABELS } from '@/features/items/item-text';
+import { formatAge } from '@/lib/dates';
+import { searchByName } from '@/lib/text';
+import { useNow } from '@/services/use-time';
+
+import { EconomyPlaceholder } from './economy-placeholder';
+
+const SEGMENT_OPTIONS = CATALOG_SEGMENTS.map((value) => ({ value, label: SEGMENT_LABELS[value] }));
+/** The sponsor card follows this row. */
+const SPONSOR_ROW_INDEX = 5;
+
+export function EconomyScreen() {
+  const [segment, setSegment] = useState<CatalogSegment>('limited');
+  const [searchText, setSearchText] = useState('');
+  const deferredSearchText = useDeferredValue(searchText);
+  const query = useItemList(segment);
+  const items = searchByName(query.data?.items ?? [], deferredSearchText);
+  const fetchedAt = query.data?.fetchedAt;
+  const now = useNow();
+
+  return (
+    <ListScreen
+      header={
+        <Header
+          title="Economy"
+          subtitle={fetchedAt ? `In Robux · ${formatAge(fetchedAt, now)}` : 'Prices in Robux'}
+          hasBackButton
+          actions={
+            <>
+              <AlertsButton />
+              <IconButton icon={Eye} label="Watchlist" onPress={() => router.push('/watchlist')} />
+            </>
+          }
+        >
+          <SearchField label="Search items" value={searchText} onChangeText={setSearchText} />
+          <Segments label="Items" options={SEGMENT_OPTIONS} value={segment} onChange={setSegment} />
+        </Header>
+      }
+      data={items}
+      keyExtractor={(item) => item.itemId}
+      getItemType={(_item, index) => (index === SPONSOR_ROW_INDEX ? 'sponsored' : 'plain')}
+      renderItem={({ item, index }) => (
+        <Column gap="md">
+          <ItemRow item={item} />
+          {index === SPONSOR_ROW_INDEX && <SponsorCard />}
+        </Column>
+      )}
+      onRefresh={query.refetch}
+      empty={
+        <EconomyPlaceholder
+          segment={segment}
+          searchText={deferredSearchText}
+          onSelectSegment={setSegment}
+          onClearSearch={() => setSearchText('')}
+        />
+      }
+    >
+      {query.data && <QueryStatus query={query} sampledAt={fetchedAt} />}
+      {segment === 'movers' && items.length > 0 && (
+        <Text variant="caption">What buyers paid in the last 3 days, against the week before.</Text>
+      )}
+    </ListScreen>
+  );
+}

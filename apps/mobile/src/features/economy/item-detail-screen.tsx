@@ -1,0 +1,121 @@
+import { useLocalSearchParams } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect } from 'react';
+
+import { getErrorCode } from '@/api/errors';
+import type { ItemSummary } from '@/api/generated/types.gen';
+import { Banner } from '@/components/banner';
+import { DetailHero, HERO_TOKEN_SIZE } from '@/components/detail-hero';
+import { Header } from '@/components/header';
+import { NotFoundScreen } from '@/components/not-found-screen';
+import { QueryError, QueryStatus } from '@/components/query-status';
+import { Screen } from '@/components/screen';
+import { Skeleton, SkeletonCard, SkeletonStatTiles } from '@/components/skeleton';
+import { useRecordOpening } from '@/db/activity';
+import { useLocalMutation } from '@/db/local-queries';
+import { markAlertsRead } from '@/features/alerts/alert-records';
+import { WatchCard } from '@/features/alerts/watch-card';
+import { isBundleId } from '@/features/items/item-links';
+import { indexNewestItems, useItemDetail, useListedItems } from '@/features/items/item-queries';
+import { describeInflation, INFLATION_TITLE } from '@/features/items/item-text';
+import { ItemThumbnail } from '@/features/items/item-thumbnail';
+import { colors, gradients } from '@/theme/tokens';
+
+import { BuyButton, ShareItemButton } from './item-actions';
+import { ItemTiles, RarityCard } from './item-facts';
+import { PriceHistoryCard } from './price-history-card';
+
+type DetailQuery = ReturnType<typeof useItemDetail>;
+
+const UNKNOWN_ITEM_CODES = ['item_not_found', 'invalid_request'];
+
+export function ItemDetailScreen() {
+  const { itemId } = useLocalSearchParams<{ itemId: string }>();
+  const query = useItemDetail(itemId);
+  // A list row stands in while the detail loads, and offline for an item that was never opened.
+  const listedItems = useListedItems().filter((listedItem) => listedItem.itemId === itemId);
+  const item = indexNewestItems([...(query.data ? [query.data] : []), ...listedItems]).get(itemId);
+  const { mutate: markRead } = useLocalMutation(markAlertsRead);
+
+  useRecordOpening('item_opened', item?.itemId);
+  useEffect(() => markRead(itemId), [markRead, itemId]);
+
+  if (item) return <ItemContent item={item} query={query} />;
+  if (UNKNOWN_ITEM_CODES.includes(getErrorCode(query.error))) {
+    return <NotFoundScreen message="We don’t have prices for this item." />;
+  }
+  return (
+    <Screen header={<Header title="Item" hasBackButton hasOverlap gradient={gradients.violet} />}>
+      {query.isError ? (
+        <QueryError query={query} />
+      ) : (
+        <Skeleton label="Loading item">
+          <SkeletonStatTiles />
+          <SkeletonCard contentHeight={200} />
+          <SkeletonCard contentHeight={40} />
+        </Skeleton>
+      )}
+    </Screen>
+  );
+}
+
+function listTags({ itemId, isLimited, creatorName, kind }: ItemSummary): string[] {
+  const tags = [
+    isLimited && 'Limited',
+    kind === 'ugc' && 'User-made',
+    isBundleId(itemId) && 'Bundle',
+    `By ${creatorName}`,
+  ];
+  return tags.filter((tag) => tag !== false);
+}
+
+function ItemContent({ item, query }: { item: ItemSummary; query: DetailQuery }) {
+  return (
+    <Screen
+      header={
+        <DetailHero
+          title={item.name}
+          tags={listTags(item)}
+          image={<ItemThumbnail itemId={item.itemId} size={HERO_TOKEN_SIZE} />}
+          gradient={gradients.violet}
+          actions={<ShareItemButton item={item} />}
+        />
+      }
+      onRefresh={query.refetch}
+      bottomBar={<BuyButton itemId={item.itemId} />}
+    >
+      <ItemTiles item={item} yesterdaySaleCount={query.data?.yesterdaySaleCount ?? null} />
+      <QueryStatus query={query} sampledAt={item.fetchedAt} />
+      {item.inflationWarning && (
+        <Banner
+          icon={TriangleAlert}
+          title={INFLATION_TITLE}
+          message={describeInflation(item.inflationWarning)}
+        />
+      )}
+      <WatchCard item={item} />
+      <PriceHistory query={query} />
+      <RarityCard item={item} />
+    </Screen>
+  );
+}
+
+function PriceHistory({ query }: { query: DetailQuery }) {
+  if (query.data) return <PriceHistoryCard item={query.data} />;
+  if (query.isError) {
+    return (
+      <Banner
+        icon={WifiOff}
+        color={colors.textMuted}
+        title="Price history isn’t saved yet"
+        message="Once it loads, it works offline too."
+      />
+    );
+  }
+  return (
+    <Skeleton label="Loading price history">
+      <SkeletonCard contentHeight={200} />
+    </Skeleton>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ItemSummary } from '@/api/generated/types.gen';
+import { Card } from '@/components/card';
+import { ProgressBar } from '@/components/progress-bar';
+import { Row } from '@/components/stack';
+import { StatTiles } from '@/components/stat-tiles';
+import { Text } from '@/components/text';
+import { getTrendColor, TrendLabel } from '@/components/trend-label';
+import { describeStock, formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
+import { formatChange, formatInteger } from '@/lib/format';
+import { colors } from '@/theme/tokens';
+
+const UNKNOWN_FIGURE = '–';
+
+function formatKnown(value: number | null, formatValue: (value: number) => string): string {
+  return value === null ? UNKNOWN_FIGURE : formatValue(value);
+}
+
+interface ItemTilesProps {
+  item: ItemSummary;
+  yesterdaySaleCount: number | null;
+}
+
+export function ItemTiles({ item, yesterdaySaleCount }: ItemTilesProps) {
+  const priceStat = {
+    label: item.priceType ? PRICE_TYPE_LABELS[item.priceType] : 'Price now',
+    value: formatPrice(item.price),
+    color: colors.warning,
+  };
+  // Roblox publishes sales only for limiteds.
+  const otherStats = item.isLimited
+    ? [
+        {
+          label: 'Recent average',
+          value: formatKnown(item.recentAveragePrice, formatPrice),
+          color: colors.info,
+        },
+        {
+          label: 'Sold yesterday',
+          value: formatKnown(yesterdaySaleCount, formatInteger),
+          color: colors.secondary,
+        },
+      ]
+    : [
+        {
+          label: 'Since yesterday',
+          value: formatKnown(item.changePct, formatChange),
+          color: getTrendColor(item.changePct),
+        },
+      ];
+
+  return <StatTiles stats={[priceStat, ...otherStats]} />;
+}
+
+export function RarityCard({ item }: { item: ItemSummary }) {
+  const { remaining, total, isLimited } = item;
+  const stock = describeStock(item) ?? (isLimited ? 'Limited copies' : 'Unlimited copies');
+
+  return (
+    <Card>
+      <Row isSpaceBetween isWrapping>
+        <Text variant="subheading">Rarity</Text>
+        <Text variant="caption">{stock}</Text>
+      </Row>
+      {remaining !== null && total !== null && (
+        <ProgressBar progress={remaining / total} label="Copies left" color={colors.highlight} />
+      )}
+      {isLimited && (
+        <Row isSpaceBetween isWrapping>
+          <Text variant="caption">Sale price, last 3 days</Text>
+          <TrendLabel changePct={item.changePct} unknownLabel="Too few resales" />
+        </Row>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { queryOptions, useQuery } from '@tanstack/react-query';
+
+import type { ApiClient } from '@/api/client';
+import { getItem, listItems } from '@/api/generated/sdk.gen';
+import type { CatalogSegment, ItemSummary } from '@/api/generated/types.gen';
+import { SERVER_QUERY_KEY } from '@/api/query-client';
+import { useServices } from '@/services/services-context';
+
+export const CATALOG_SEGMENTS: readonly CatalogSegment[] = ['limited', 'ugc', 'movers'];
+
+export function getItemListOptions(api: ApiClient, kind: CatalogSegment) {
+  return queryOptions({
+    queryKey: [SERVER_QUERY_KEY, 'catalog', 'list', kind],
+    queryFn: async () => (await listItems({ client: api, query: { kind } })).data,
+  });
+}
+
+export function useItemList(kind: CatalogSegment) {
+  const { api } = useServices();
+  return useQuery(getItemListOptions(api, kind));
+}
+
+export function useItemDetail(itemId: string) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [SERVER_QUERY_KEY, 'catalog', 'detail', itemId],
+    queryFn: async () => (await getItem({ client: api, path: { itemId } })).data,
+  });
+}
+
+/** Returns the items of every segment. A user-made limited occurs twice. */
+export function useListedItems(): ItemSummary[] {
+  const limitedItems = useItemList('limited').data?.items ?? [];
+  const userMadeItems = useItemList('ugc').data?.items ?? [];
+  return [...limitedItems, ...userMadeItems];
+}
+
+/** Several cached responses can hold one item. Keeps the most recent copy of each. */
+export function indexNewestItems(items: readonly ItemSummary[]): Map<string, ItemSummary> {
+  const itemsById = new Map<string, ItemSummary>();
+  for (const item of items) {
+    const knownItem = itemsById.get(item.itemId);
+    if (!knownItem || Date.parse(item.fetchedAt) > Date.parse(knownItem.fetchedAt)) {
+      itemsById.set(item.itemId, item);
+    }
+  }
+  return itemsById;
+}
