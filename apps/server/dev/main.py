@@ -73,13 +73,13 @@ def run_dev_server(
         settings = Settings.model_validate(
             {**values, **DEV_SECRETS, "roblox_polling_enabled": not empty}
         )
-        # The Roblox client keeps the real clock, so that an offset does not disturb its pacing.
+        # The Roblox client keeps the real clock: its timeouts and pauses are real durations.
         context = replace(create_context(settings), clock=clock)
         apply_migrations(context.engine)
         check_app_startup(context)
         data = None
         if not live:
-            logger.info("Preparing the sample data")
+            logger.info("Preparing the sample data, which takes longest on the first start")
             data = StandInData(
                 context=context, dataset=dataset, has_history=history, starts_empty=empty
             )

@@ -2,21 +2,7 @@ import httpx
 import pytest
 
 from dev.roblox.faults import Fault
-
-DETAILS_ROW = {
-    "id": 1,
-    "rootPlaceId": 2,
-    "name": "Pet Town",
-    "playing": 3,
-    "visits": 4,
-    "favoritedCount": 5,
-    "created": "2020-04-21T02:15:04.78Z",
-    "updated": "2026-10-16T17:32:56.0805898Z",
-}
-
-
-def add_games(roblox, count):
-    return [roblox.add_game().universe_id for _ in range(count)]
+from tests.roblox.support import DETAILS_ROW, add_games
 
 
 def test_large_numbers_are_exact(roblox, roblox_client):

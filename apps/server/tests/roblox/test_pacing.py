@@ -10,6 +10,7 @@ from lobbylark.roblox.endpoints import CATALOG_SEARCH, GAME_DETAILS, GAME_VOTES
 from lobbylark.roblox.errors import RobloxError
 from lobbylark.roblox.http import get_pause_seconds
 from lobbylark.roblox.pacing import RequestPacer
+from tests.roblox.support import add_games
 
 
 @pytest.fixture
@@ -21,10 +22,6 @@ def setting_overrides():
 def get_elapsed_seconds(clock):
     start_time = clock.get_now()
     return lambda: (clock.get_now() - start_time) / timedelta(seconds=1)
-
-
-def add_games(roblox, count):
-    return [roblox.add_game().universe_id for _ in range(count)]
 
 
 @pytest.mark.parametrize(
@@ -110,6 +107,14 @@ def test_request_handler_is_refused_at_once_during_a_pause(
 
     assert "has no slot" in str(result.error)
     assert (roblox.get_call_count("game_votes"), get_elapsed_seconds()) == (1, 0)
+
+
+def test_calls_continue_after_the_clock_is_set_back(roblox, roblox_client, clock):
+    ids = add_games(roblox, 1)
+    roblox_client.fetch_game_votes(ids)
+    clock.advance(timedelta(hours=-1))
+
+    assert roblox_client.fetch_game_votes(ids).error is None
 
 
 def test_concurrent_callers_get_separate_slots(clock, monkeypatch):
