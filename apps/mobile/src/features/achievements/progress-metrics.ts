@@ -9,7 +9,7 @@ import { dnaProfileTable } from '@/db/schema/coach';
 import { earningEntryTable } from '@/db/schema/creator';
 import { savedGameTable } from '@/db/schema/games';
 import { missionStateTable } from '@/db/schema/missions';
-import { friendTable, playSessionTable } from '@/db/schema/profile';
+import { friendTable, playedGameKey, playSessionTable } from '@/db/schema/profile';
 import { readMissionDays } from '@/features/missions/mission-queries';
 import { calculateWallet, type Wallet } from '@/features/missions/wallet';
 import type { LocalDate } from '@/lib/dates';
@@ -29,9 +29,7 @@ function countActivity(kind: ActivityKind, column: 'subjectId' | 'date'): Aggreg
   return { table: activityTable, value, filter: eq(activityTable.kind, kind) };
 }
 
-const playedGameCount = countDistinct(
-  sql`coalesce(${playSessionTable.universeId}, lower(${playSessionTable.gameName}))`,
-);
+const playedGameCount = countDistinct(playedGameKey);
 
 const AGGREGATES = {
   opened_game_count: countActivity('game_opened', 'subjectId'),
@@ -46,7 +44,7 @@ const AGGREGATES = {
   saved_game_count: countRows(savedGameTable),
   watched_item_count: countRows(watchedItemTable),
   completed_quiz_count: countRows(dnaProfileTable),
-  alert_count: countRows(alertTable),
+  alert_count: countRows(alertTable, eq(alertTable.kind, 'spike')),
   friend_count: countRows(friendTable),
   earning_month_count: { table: earningEntryTable, value: countDistinct(earningEntryTable.month) },
   earning_source_count: {

@@ -46,7 +46,7 @@ export function CodeCard({ referralCode }: { referralCode: string }) {
           Your code
         </Text>
         <Text variant="caption" align="center">
-          A friend can enter it during their first week. Neither of you sees who the other is.
+          A friend can enter it during their first week with Lobbylark.
         </Text>
       </Column>
       <View

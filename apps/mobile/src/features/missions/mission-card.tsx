@@ -1,4 +1,5 @@
 import twoCoins from '@iconify-icons/game-icons/two-coins';
+import { StyleSheet } from 'react-native';
 
 import type { Mission, MissionId } from '@/api/generated/types.gen';
 import { Chip } from '@/components/chip';
@@ -58,7 +59,7 @@ export function MissionCard({ mission, records, onStart }: MissionCardProps) {
       status={status}
       action={{ label: ACTION_LABELS[mission.id], onPress: onStart }}
       details={
-        <Row gap="xs" isWrapping>
+        <Row isWrapping style={styles.details}>
           <Chip
             icon={twoCoins}
             color={colors.warning}
@@ -71,3 +72,7 @@ export function MissionCard({ mission, records, onStart }: MissionCardProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  details: { rowGap: 2 },
+});

@@ -1,27 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, type Href } from 'expo-router';
+import { router, useIsFocused, type Href } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
 
 import type { MissionId } from '@/api/generated/types.gen';
+import { Celebration } from '@/components/celebration';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonCard, SkeletonRows } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useOperatorConfig } from '@/features/config/use-operator-config';
+import { useGameList } from '@/features/games/game-queries';
+import { openGame } from '@/features/games/open-game';
 import { useServices } from '@/services/services-context';
 import { useNow, useToday } from '@/services/use-time';
 
 import { announcePayouts } from './announce-payouts';
 import { LocalReadError } from './local-read-error';
 import { MissionCard } from './mission-card';
-import { useDayRecords, useMissionDays, useWallet } from './mission-queries';
 import { MissionLinks } from './mission-links';
+import { useDayRecords, useMissionDays, useWallet } from './mission-queries';
 import { MultiplierBanner } from './multiplier-banner';
 import { checkIn } from './payouts';
 import { ReminderPrompt } from './reminder-prompt';
 import { formatTimeUntilReset } from './reset-countdown';
 import { StreakCard } from './streak-card';
+import { isFullDay } from './wallet';
 import { CoinChip } from './wallet-chips';
 
 const ROUTES_BY_MISSION_ID = {
@@ -29,8 +33,9 @@ const ROUTES_BY_MISSION_ID = {
   invite: '/invite',
   scout: '/',
   coach: '/coach',
-  share: '/',
   log: '/sessions/new',
+  // Until games have loaded; afterwards the top game opens, with its Share button.
+  share: '/',
 } as const satisfies Partial<Record<MissionId, Href>>;
 
 function MissionsHeader() {
@@ -63,6 +68,7 @@ function MissionsContent() {
   const wallet = useWallet();
   const daysQuery = useMissionDays();
   const recordsQuery = useDayRecords(today);
+  const topGame = useGameList().data?.games[0];
   const { mutate: saveCheckIn } = useMutation({
     mutationFn: () => database.write((transaction) => checkIn(transaction, config)),
     onSuccess: announcePayouts,
@@ -70,6 +76,7 @@ function MissionsContent() {
 
   function startMission(id: MissionId): void {
     if (id === 'checkin') saveCheckIn();
+    else if (id === 'share' && topGame) openGame(topGame.universeId);
     else router.navigate(ROUTES_BY_MISSION_ID[id]);
   }
 
@@ -115,9 +122,16 @@ function MissionsContent() {
 }
 
 export function MissionsScreen() {
+  const today = useToday();
+  const isFocused = useIsFocused();
+  const isTodayFull = useMissionDays().data?.some((day) => day.date === today && isFullDay(day));
+
   return (
-    <Screen header={<MissionsHeader />}>
-      <MissionsContent />
-    </Screen>
+    <>
+      <Screen header={<MissionsHeader />}>
+        <MissionsContent />
+      </Screen>
+      {isTodayFull && isFocused && <Celebration />}
+    </>
   );
 }

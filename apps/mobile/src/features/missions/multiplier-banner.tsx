@@ -1,7 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { View } from 'react-native';
-
-import { Celebration } from '@/components/celebration';
 import { GradientCard } from '@/components/gradient-card';
 import { ProgressBar } from '@/components/progress-bar';
 import { Column } from '@/components/stack';
@@ -19,32 +15,33 @@ import {
 
 /** `day` is undefined until the first mission of the day is done. */
 export function MultiplierBanner({ day }: { day: MissionDay | undefined }) {
-  const isFocused = useIsFocused();
   const doneCount = day?.doneCount ?? 0;
   const isApplied = day !== undefined && isFullDay(day);
 
   return (
-    <View role="group" aria-label="Daily bonus">
-      <GradientCard layout="row" gradient={isApplied ? gradients.green : gradients.orange}>
-        <Text variant="display" color={colors.white} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {`×${FULL_DAY_MULTIPLIER}`}
+    <GradientCard
+      role="group"
+      aria-label="Daily bonus"
+      layout="row"
+      gradient={isApplied ? gradients.green : gradients.orange}
+    >
+      <Text variant="display" color={colors.white} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        {`×${FULL_DAY_MULTIPLIER}`}
+      </Text>
+      <Column isFlexible gap="xs">
+        <Text variant="label" color={colors.white}>
+          {isApplied
+            ? `Doubled! You got ${calculateDayCoins(day)} coins today`
+            : `Finish all ${MISSION_COUNT} to double today’s coins`}
         </Text>
-        <Column isFlexible gap="xs">
-          <Text variant="label" color={colors.white}>
-            {isApplied
-              ? `Doubled! You got ${calculateDayCoins(day)} coins today`
-              : `Finish all ${MISSION_COUNT} to double today’s coins`}
-          </Text>
-          <ProgressBar
-            isOnGradient
-            height={8}
-            progress={doneCount / MISSION_COUNT}
-            label="Missions done today"
-          />
-        </Column>
-        <Text variant="subheading" color={colors.white}>{`${doneCount}/${MISSION_COUNT}`}</Text>
-      </GradientCard>
-      {isApplied && isFocused && <Celebration />}
-    </View>
+        <ProgressBar
+          isOnGradient
+          height={8}
+          progress={doneCount / MISSION_COUNT}
+          label="Missions done today"
+        />
+      </Column>
+      <Text variant="subheading" color={colors.white}>{`${doneCount}/${MISSION_COUNT}`}</Text>
+    </GradientCard>
   );
 }

@@ -1,6 +1,6 @@
 import compass from '@iconify-icons/game-icons/compass';
+import cutDiamond from '@iconify-icons/game-icons/cut-diamond';
 import histogram from '@iconify-icons/game-icons/histogram';
-import priceTag from '@iconify-icons/game-icons/price-tag';
 import { router, type Href } from 'expo-router';
 
 import type { Art } from '@/components/icon';
@@ -15,7 +15,7 @@ import { getTaskProgress, type ListedOffer, type OfferTaskKey } from './tasks';
 
 const TASK_DETAILS: Record<OfferTaskKey, { icon: Art; color: string; route: Href }> = {
   games_opened: { icon: compass, color: colors.info, route: '/' },
-  items_opened: { icon: priceTag, color: colors.highlight, route: '/economy' },
+  items_opened: { icon: cutDiamond, color: colors.highlight, route: '/economy' },
   metrics_opened: { icon: histogram, color: colors.secondary, route: '/stats' },
 };
 

@@ -50,7 +50,7 @@ function OfferMissionBanner({ records }: { records: DayRecords }) {
       icon={Gift}
       color={colors.secondary}
       title="Finish any one"
-      message="It ticks today’s offer mission by itself."
+      message="That collects the coins for today’s offer mission."
     />
   );
 }

@@ -8,7 +8,7 @@ import { colors } from '@/theme/tokens';
 
 /** Offers the daily reminder until the user has answered the system's permission prompt. */
 export function ReminderPrompt() {
-  const isEnabled = useSettings()?.missionReminderNotifications;
+  const isEnabled = useSettings().missionReminderNotifications;
   const permission = usePushPermission();
   const requestPermission = useRequestPushPermission();
   if (!isEnabled || permission !== 'undetermined') return null;

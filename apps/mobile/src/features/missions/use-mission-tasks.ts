@@ -53,7 +53,7 @@ function useMissionReminders(): void {
   const today = useToday();
   const permission = usePushPermission();
   const isInForeground = useIsInForeground();
-  const isEnabled = useSettings()?.missionReminderNotifications;
+  const isEnabled = useSettings().missionReminderNotifications;
   const streak = useWallet()?.streak;
   const isCheckedIn = useMissionDays().data?.some((day) => day.date === today && day.hasCheckIn);
   const { mutate } = useMutation({
@@ -64,7 +64,7 @@ function useMissionReminders(): void {
 
   // A return to the foreground schedules again, because the time zone may have changed.
   useEffect(() => {
-    if (isEnabled === undefined || streak === undefined || isCheckedIn === undefined) return;
+    if (streak === undefined || isCheckedIn === undefined) return;
     if (permission === 'granted') mutate({ isEnabled, isCheckedIn, streak });
   }, [mutate, permission, isEnabled, isCheckedIn, streak, today, isInForeground]);
 }
