@@ -24,7 +24,10 @@ export const dnaProfileTable = sqliteTable('dna_profile', {
 
 export const dnaProfileType = defineRecordType({
   table: dnaProfileTable,
-  schema: createSelectSchema(dnaProfileTable, {
+  // Not `createSelectSchema`, whose type for a JSON array exceeds TypeScript's depth limit.
+  schema: z.object({
+    id: z.string(),
+    modifiedAt: z.int(),
     answers: answersSchema,
     updatedAt: timestampSchema,
   }),
@@ -40,6 +43,7 @@ export const picksBodySchema = z.object({
         universeId: z.string(),
         name: z.string(),
         genre: z.enum(GENRES),
+        robloxGenre: z.string().nullable(),
         playing: countSchema,
         reason: z.string(),
         isModelGenerated: z.boolean(),
@@ -52,7 +56,7 @@ export const picksBodySchema = z.object({
 export const weeklyBodySchema = z.object({
   /** Monday first. */
   minutesByDay: z.array(countSchema).length(DAYS_PER_REPORT),
-  previousMinutesByDay: z.array(countSchema).length(DAYS_PER_REPORT),
+  previousWeekMinutes: countSchema,
   sessionCount: countSchema,
   gameCount: countSchema,
   topGames: z.array(

@@ -1,0 +1,33 @@
+import owl from '@iconify-icons/game-icons/owl';
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Chip } from '@/components/chip';
+import { EmptyState } from '@/components/empty-state';
+import { Row } from '@/components/stack';
+import { QUESTION_COUNT } from '@/db/schema/coach';
+
+import { DIMENSION_DETAILS } from './dimension-details';
+
+export function QuizInvitation() {
+  const router = useRouter();
+
+  return (
+    <EmptyState
+      icon={owl}
+      title="What kind of player are you?"
+      message={`Answer ${QUESTION_COUNT} quick questions to see your play style and get three games picked for you every day.`}
+      action={{ label: 'Start the quiz', onPress: () => router.push('/quiz') }}
+    >
+      <Row isWrapping gap="xs" style={styles.dimensions}>
+        {Object.values(DIMENSION_DETAILS).map(({ label, color }) => (
+          <Chip key={label} label={label} color={color} />
+        ))}
+      </Row>
+    </EmptyState>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimensions: { justifyContent: 'center' },
+});

@@ -1,0 +1,46 @@
+import calendar from '@iconify-icons/game-icons/calendar';
+import { format } from 'date-fns/format';
+import { useRouter } from 'expo-router';
+
+import { ArtToken } from '@/components/art-token';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { formatMinutes } from '@/lib/format';
+
+import { useUpcomingReport } from './report-queries';
+import { getReportTime } from './report-schedule';
+import { NO_SESSIONS_TITLE } from './use-weekly-reports';
+
+/** Says when the next report is due, and what it holds so far. */
+export function NextReportCard() {
+  const router = useRouter();
+  const { week, minutes } = useUpcomingReport();
+
+  if (minutes === undefined) {
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={1} />
+      </Skeleton>
+    );
+  }
+  return (
+    <Card layout="row">
+      <ArtToken icon={calendar} />
+      <Column isFlexible>
+        <Text variant="bodyStrong">
+          {minutes === 0 ? NO_SESSIONS_TITLE : `${formatMinutes(minutes)} logged so far`}
+        </Text>
+        <Text variant="caption">{`Next report: ${format(getReportTime(week), 'EEE, MMM d, h a')}`}</Text>
+      </Column>
+      <Button
+        label="Log"
+        aria-label="Log a session"
+        size="small"
+        onPress={() => router.push('/sessions/new')}
+      />
+    </Card>
+  );
+}
