@@ -50,7 +50,6 @@ export function buildGameDetail(overrides: GameDetailOverrides = {}): GameDetail
   return {
     game: {
       ...buildGame(),
-      robloxSubgenre: null,
       contentMaturity: 'minimal',
       upVotes: 900,
       downVotes: 100,

@@ -1,9 +1,13 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-zod';
+import { z } from 'zod';
 
 import { GENRES } from '@/lib/genres';
 
 import { defineRecordType, recordColumns, timestampSchema } from '../record-type';
+
+// Both IDs become part of URLs, so an imported file may hold only digits.
+const robloxIdSchema = z.string().regex(/^[1-9]\d{0,17}$/);
 
 /** `id` is the universe ID. */
 export const savedGameTable = sqliteTable('saved_game', {
@@ -16,6 +20,10 @@ export const savedGameTable = sqliteTable('saved_game', {
 
 export const savedGameType = defineRecordType({
   table: savedGameTable,
-  schema: createSelectSchema(savedGameTable, { savedAt: timestampSchema }),
+  schema: createSelectSchema(savedGameTable, {
+    id: robloxIdSchema,
+    placeId: robloxIdSchema,
+    savedAt: timestampSchema,
+  }),
   label: 'Saved games',
 });

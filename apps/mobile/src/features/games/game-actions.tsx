@@ -6,18 +6,22 @@ import Share2 from 'lucide-react-native/icons/share-2';
 
 import { Button } from '@/components/button';
 import { IconButton } from '@/components/icon-button';
-import { showToast, showUndoToast } from '@/components/toast';
+import { showToast } from '@/components/toast';
+import { useUndoableDelete } from '@/components/use-undoable-delete';
 import { useRecordActivity } from '@/db/activity';
 import { useLocalMutation } from '@/db/local-queries';
+import { savedGameTable } from '@/db/schema/games';
 import { trackPlay } from '@/features/sessions/pending-play';
 import { openFirstUrl } from '@/services/link-opener';
 import { useServices } from '@/services/services-context';
 
 import { getGamePageUrl, getPlayUrls } from './game-links';
-import { deleteSavedGame, saveGame, useSavedGame, type GameIdentity } from './saved-games';
+import { saveGame, toSavedGameRecord, useSavedGame, type GameIdentity } from './saved-games';
+import { useIsCompact } from './use-is-compact';
 
 export function PlayButton({ game }: { game: GameIdentity }) {
   const services = useServices();
+  const isCompact = useIsCompact();
   const { universeId, placeId, name, genre } = game;
   const play = useMutation({
     mutationFn: () =>
@@ -34,25 +38,37 @@ export function PlayButton({ game }: { game: GameIdentity }) {
     },
   });
 
-  return <Button label="Play on Roblox" icon={Play} onPress={play.mutate} />;
+  return (
+    <Button
+      label={isCompact ? 'Play' : 'Play on Roblox'}
+      aria-label="Play on Roblox"
+      icon={Play}
+      onPress={play.mutate}
+    />
+  );
 }
 
 export function SaveButton({ game }: { game: GameIdentity }) {
+  const isCompact = useIsCompact();
   const savedGame = useSavedGame(game.universeId).data;
   const { mutate: save } = useLocalMutation(saveGame);
-  const { mutate: remove } = useLocalMutation(deleteSavedGame);
+  const deleteSavedGame = useUndoableDelete(savedGameTable, 'Removed from saved games');
 
-  if (!savedGame) {
-    return <Button label="Save game" icon={Bookmark} tone="neutral" onPress={() => save(game)} />;
-  }
-  const offerUndo = () => showUndoToast('Removed from saved games', () => save(savedGame));
-  return (
+  return savedGame ? (
     <Button
       label="Saved"
       aria-label="Saved. Remove from saved games"
       icon={BookmarkCheck}
       tone="success"
-      onPress={() => remove(game.universeId, { onSuccess: offerUndo })}
+      onPress={() => deleteSavedGame(toSavedGameRecord(savedGame, savedGame.savedAt))}
+    />
+  ) : (
+    <Button
+      label={isCompact ? 'Save' : 'Save game'}
+      aria-label="Save game"
+      icon={Bookmark}
+      tone="neutral"
+      onPress={() => save(game)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { ButtonRow } from '@/components/button-row';
+import { Chip } from '@/components/chip';
 import { DetailHero, HERO_TOKEN_SIZE } from '@/components/detail-hero';
 import { Header } from '@/components/header';
 import { NotFoundScreen } from '@/components/not-found-screen';
@@ -33,7 +34,7 @@ export function GameDetailScreen() {
   }
   if (!identity) {
     return (
-      <Screen header={<Header title="Game" hasBackButton hasOverlap />}>
+      <Screen header={<Header title="Game" hasBackButton />}>
         <MissingGame data={data} />
       </Screen>
     );
@@ -63,7 +64,6 @@ function GameHero({ identity, game }: { identity: GameIdentity; game: Game | und
   const tags = [
     getGenreLabel(identity),
     game?.topEarningRank ? `#${game.topEarningRank} Top Earning` : null,
-    dataSourceLabel,
   ];
 
   return (
@@ -71,8 +71,14 @@ function GameHero({ identity, game }: { identity: GameIdentity; game: Game | und
       title={identity.name}
       tags={tags.filter((tag) => tag !== null)}
       image={<GameThumbnail game={identity} size={HERO_TOKEN_SIZE} />}
+      hasOverlap={game !== undefined}
       gradient={genreGradients[identity.genre]}
-      actions={<ShareButton game={identity} />}
+      actions={
+        <>
+          {dataSourceLabel !== null && <Chip label={dataSourceLabel} variant="glass" />}
+          <ShareButton game={identity} />
+        </>
+      }
     />
   );
 }

@@ -1,4 +1,5 @@
 import checkedShield from '@iconify-icons/game-icons/checked-shield';
+import hourglass from '@iconify-icons/game-icons/hourglass';
 import stopwatch from '@iconify-icons/game-icons/stopwatch';
 import thumbUp from '@iconify-icons/game-icons/thumb-up';
 import trophyCup from '@iconify-icons/game-icons/trophy-cup';
@@ -66,15 +67,21 @@ export function GameInsights({ detail: { game, history } }: { detail: GameDetail
 function BusiestHours({ points }: { points: readonly PlayerPoint[] }) {
   const weekHours = rankWeekHours(points);
 
+  if (!weekHours) {
+    return (
+      <RowGroup>
+        <ListRow
+          icon={hourglass}
+          color={colors.primary}
+          title="Too little data so far"
+          description="After a week with players, you’ll see when this game is busiest."
+        />
+      </RowGroup>
+    );
+  }
   return (
     <Card>
-      {weekHours ? (
-        <HeatMap weekHours={weekHours} />
-      ) : (
-        <Text variant="caption">
-          Too little data so far. After a week with players, you’ll see when this game is busiest.
-        </Text>
-      )}
+      <HeatMap weekHours={weekHours} />
     </Card>
   );
 }

@@ -1,7 +1,13 @@
-import { QueryError, QueryStatus } from '@/components/query-status';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+
+import { getErrorMessage } from '@/api/errors';
+import { Banner } from '@/components/banner';
+import { QueryStatus } from '@/components/query-status';
+import { RetryBanner } from '@/components/retry-banner';
 import { Skeleton, SkeletonCard } from '@/components/skeleton';
 import { StatTiles } from '@/components/stat-tiles';
 import { formatCompact } from '@/lib/format';
+import { useIsOnline } from '@/services/use-app-status';
 import { colors } from '@/theme/tokens';
 
 import { EarningsCard } from './earnings-card';
@@ -54,8 +60,29 @@ export function GameOverview({ game, data }: { game: Game; data: GameData }) {
 }
 
 function MissingDetail({ data: { detailQuery, isUnknownToServer } }: { data: GameData }) {
+  const isOnline = useIsOnline();
+
   if (isUnknownToServer) return null;
-  if (detailQuery.isError) return <QueryError query={detailQuery} />;
+  if (!isOnline) {
+    return (
+      <Banner
+        icon={WifiOff}
+        color={colors.secondary}
+        title="The chart needs a connection"
+        message="Open this game once while online to keep its chart."
+      />
+    );
+  }
+  if (detailQuery.isError) {
+    return (
+      <RetryBanner
+        title="Couldn’t load the chart"
+        message={getErrorMessage(detailQuery.error)}
+        onRetry={() => void detailQuery.refetch()}
+        isRetrying={detailQuery.isFetching}
+      />
+    );
+  }
   return (
     <Skeleton label="Loading the player chart">
       <SkeletonCard contentHeight={CHART_SKELETON_HEIGHT} />

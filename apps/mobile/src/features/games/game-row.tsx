@@ -19,8 +19,10 @@ import { getGenreLabel } from './genre-labels';
 import { openGame } from './open-game';
 import type { GameIdentity } from './saved-games';
 import type { Game } from './use-game';
+import { useIsCompact } from './use-is-compact';
 
 const THUMBNAIL_SIZE = 50;
+const COMPACT_THUMBNAIL_SIZE = 40;
 
 /** A saved game has only its identity until its figures load. */
 type RowGame = Game | GameIdentity;
@@ -47,33 +49,42 @@ interface GameRowProps {
 
 export const GameRow = memo(function GameRow({ game, rank }: GameRowProps) {
   const isLargeText = useIsLargeText();
-  const figures = 'playing' in game && <GameFigures game={game} isInline={isLargeText} />;
+  const isCompact = useIsCompact();
+  const figures = 'playing' in game ? game : null;
 
   return (
     <Card
       layout="row"
       aria-label={describeGame(game, rank)}
       onPress={() => openGame(game.universeId)}
-      style={styles.card}
+      style={isCompact ? styles.compactCard : styles.card}
     >
       {rank !== undefined && <RankLabel rank={rank} />}
-      <GameThumbnail game={game} size={THUMBNAIL_SIZE} />
-      <Column isFlexible gap="xs">
-        <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1}>
-          {game.name}
-        </Text>
-        <Row isWrapping style={styles.details}>
-          <GenreChip game={game} />
-          {'playing' in game && (
-            <Row gap="xs">
-              <Icon icon={Users} size={13} color={colors.textMuted} />
-              <Text variant="caption">{formatCompact(game.playing)}</Text>
-            </Row>
+      <GameThumbnail game={game} size={isCompact ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE} />
+      <Column isFlexible style={styles.lines}>
+        <Row>
+          <Text variant="bodyStrong" numberOfLines={isLargeText ? 3 : 1} style={styles.name}>
+            {game.name}
+          </Text>
+          {figures?.earningsIndex != null && (
+            <Text variant="subheading" color={colors.warning}>
+              {formatEarningsIndex(figures.earningsIndex)}
+            </Text>
           )}
         </Row>
-        {isLargeText && figures}
+        <Row isWrapping gap="xs">
+          <GenreChip game={game} />
+          {figures && (
+            <>
+              <Row gap="xs" style={styles.playerCount}>
+                {!isCompact && <Icon icon={Users} size={13} color={colors.textMuted} />}
+                <Text variant="caption">{formatCompact(figures.playing)}</Text>
+              </Row>
+              <TrendLabel changePct={figures.trend24h} unknownLabel="No trend" />
+            </>
+          )}
+        </Row>
       </Column>
-      {!isLargeText && figures}
     </Card>
   );
 });
@@ -92,28 +103,11 @@ function RankLabel({ rank }: { rank: number | null }) {
   );
 }
 
-function GameFigures({ game, isInline }: { game: Game; isInline: boolean }) {
-  const figures = (
-    <>
-      {game.earningsIndex !== null && (
-        <Text variant="subheading" color={colors.warning}>
-          {formatEarningsIndex(game.earningsIndex)}
-        </Text>
-      )}
-      <TrendLabel changePct={game.trend24h} unknownLabel="No trend" />
-    </>
-  );
-
-  return isInline ? (
-    <Row isWrapping>{figures}</Row>
-  ) : (
-    <Column style={styles.figures}>{figures}</Column>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: 10, paddingLeft: 10 },
+  compactCard: { gap: spacing.sm, paddingLeft: spacing.sm, paddingRight: 10 },
   rank: { minWidth: 20, marginRight: -spacing.xs },
-  details: { columnGap: 6, rowGap: 2 },
-  figures: { alignItems: 'flex-end' },
+  lines: { gap: 2 },
+  name: { flex: 1 },
+  playerCount: { flexGrow: 1, marginLeft: 2 },
 });

@@ -6,7 +6,7 @@ import { ScrubArea } from '@/components/charts/scrub-area';
 import { useMeasuredWidth } from '@/components/charts/use-measured-width';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
-import { formatInteger } from '@/lib/format';
+import { formatCompact } from '@/lib/format';
 import { applyAlpha, BORDER_WIDTH, colors, spacing } from '@/theme/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
@@ -42,7 +42,7 @@ export function HeatMap({ weekHours }: { weekHours: readonly WeekHour[] }) {
       {selectedHour && (
         <ChartReadout
           value={formatWeekHour(selectedHour)}
-          caption={`${selectedHour === weekHours[0] ? 'Busiest' : 'Usually'} · about ${formatInteger(selectedHour.meanPlaying)} playing`}
+          caption={`${selectedHour === weekHours[0] ? 'Busiest' : 'Usually'} · about ${formatCompact(Math.round(selectedHour.meanPlaying))} playing`}
         />
       )}
       <View>

@@ -2,7 +2,7 @@ import { desc, eq } from 'drizzle-orm';
 
 import type { Orm, Transaction } from '@/db/database';
 import { useLocalQuery } from '@/db/local-queries';
-import { deleteRecord, findRecord, saveRecord } from '@/db/records';
+import { findRecord, saveRecord } from '@/db/records';
 import { savedGameTable } from '@/db/schema/games';
 import type { Genre } from '@/lib/genres';
 
@@ -41,16 +41,15 @@ export function useSavedGame(universeId: string) {
   });
 }
 
-/** Keeps `game.savedAt` when it is given, so that Undo restores the game's position. */
-export async function saveGame(
-  transaction: Transaction,
-  game: GameIdentity & { savedAt?: string },
-): Promise<void> {
-  const { universeId: id, placeId, name, genre, savedAt = transaction.now.toISOString() } = game;
-  if (await findRecord(transaction.orm, savedGameTable, id)) return;
-  await saveRecord(transaction, savedGameTable, { id, placeId, name, genre, savedAt });
+export function toSavedGameRecord(
+  { universeId, placeId, name, genre }: GameIdentity,
+  savedAt: string,
+) {
+  return { id: universeId, placeId, name, genre, savedAt };
 }
 
-export function deleteSavedGame(transaction: Transaction, universeId: string): Promise<void> {
-  return deleteRecord(transaction, savedGameTable, universeId);
+export async function saveGame(transaction: Transaction, game: GameIdentity): Promise<void> {
+  if (await findRecord(transaction.orm, savedGameTable, game.universeId)) return;
+  const record = toSavedGameRecord(game, transaction.now.toISOString());
+  await saveRecord(transaction, savedGameTable, record);
 }

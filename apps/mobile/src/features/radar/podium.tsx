@@ -19,9 +19,9 @@ import { applyAlpha, colors, radii, spacing, tierColors } from '@/theme/tokens';
 import type { RankedGame } from './game-sorts';
 
 const STEPS = [
-  { rank: 1, color: tierColors.Gold, thumbnailSize: 68, minHeight: 104 },
-  { rank: 2, color: tierColors.Silver, thumbnailSize: 56, minHeight: 86 },
-  { rank: 3, color: tierColors.Bronze, thumbnailSize: 56, minHeight: 74 },
+  { rank: 1, color: tierColors.Gold, thumbnailSize: 68, paddingBottom: 34 },
+  { rank: 2, color: tierColors.Silver, thumbnailSize: 56, paddingBottom: 18 },
+  { rank: 3, color: tierColors.Bronze, thumbnailSize: 56, paddingBottom: 6 },
 ] as const;
 
 export const PODIUM_GAME_COUNT = STEPS.length;
@@ -55,7 +55,7 @@ interface PodiumStepProps {
 }
 
 function PodiumStep({ game, step, isIndexOrder }: PodiumStepProps) {
-  const { rank, color, thumbnailSize, minHeight } = step;
+  const { rank, color, thumbnailSize, paddingBottom } = step;
   const earningsIndex = formatEarningsIndex(game.earningsIndex);
 
   return (
@@ -66,13 +66,15 @@ function PodiumStep({ game, step, isIndexOrder }: PodiumStepProps) {
     >
       {rank === 1 && <Icon icon={crown} size={26} color={color} />}
       <GameThumbnail game={game} size={thumbnailSize} />
-      <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
-        {game.name}
-      </Text>
+      <View style={styles.nameFrame}>
+        <Text variant="label" align="center" numberOfLines={2} style={styles.name}>
+          {game.name}
+        </Text>
+      </View>
       <GenreChip game={game} />
       <LinearGradient
         colors={[applyAlpha(color, 0.24), applyAlpha(color, 0.04)]}
-        style={[styles.block, { minHeight, borderTopColor: color }]}
+        style={[styles.block, { paddingBottom, borderTopColor: color }]}
       >
         <Row gap="xs">
           <Text variant={isIndexOrder ? 'smallStrong' : 'heading'} color={color}>
@@ -100,11 +102,13 @@ const styles = StyleSheet.create({
   movedRight: { left: '33.333%' },
   movedLeft: { left: '-33.333%' },
   step: { alignItems: 'center', gap: spacing.xs },
-  name: { maxWidth: '100%' },
+  // Two lines high for any name, so that a long name does not lift a step above a better one.
+  nameFrame: { minHeight: 32, alignSelf: 'stretch', justifyContent: 'center' },
+  name: { fontSize: 12, lineHeight: 16 },
   block: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    paddingVertical: 6,
+    paddingTop: 6,
     borderTopWidth: 3,
     borderTopLeftRadius: radii.md,
     borderTopRightRadius: radii.md,

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/icon-button';
 import { SearchField } from '@/components/search-field';
 import { Row } from '@/components/stack';
 import { AlertsButton } from '@/features/alerts/alerts-button';
+import { useIsCompact } from '@/features/games/use-is-compact';
 import { WalletChips } from '@/features/missions/wallet-chips';
 import { formatAge } from '@/lib/dates';
 import { formatCount } from '@/lib/format';
@@ -24,15 +25,19 @@ import type { GameSearch } from './use-game-search';
 
 const MAX_SEARCH_LENGTH = 2000;
 
-function formatSubtitle(list: GameList | undefined, dataSourceLabel: string | null, now: Date) {
+function useSubtitle(list: GameList | undefined): string {
+  const { dataSourceLabel } = useServices();
+  const now = useNow();
+  const isCompact = useIsCompact();
+
   if (!list?.fetchedAt) return dataSourceLabel ?? 'Find games worth playing';
   const source = dataSourceLabel ?? formatCount(list.games.length, 'game');
-  return `${source} · updated ${formatAge(list.fetchedAt, now)}`;
+  const age = formatAge(list.fetchedAt, now);
+  return isCompact ? `${source} · ${age}` : `${source} · updated ${age}`;
 }
 
 export function RadarHeader({ list, search }: { list: GameList | undefined; search: GameSearch }) {
-  const { dataSourceLabel } = useServices();
-  const now = useNow();
+  const subtitle = useSubtitle(list);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const toggleSearch = () => {
@@ -43,7 +48,7 @@ export function RadarHeader({ list, search }: { list: GameList | undefined; sear
   return (
     <Header
       title="Radar"
-      subtitle={formatSubtitle(list, dataSourceLabel, now)}
+      subtitle={subtitle}
       actions={
         <>
           <IconButton

@@ -25,10 +25,10 @@ export function SortBar({ value, onChange }: { value: SortKey; onChange: (key: S
         onPress={() => setIsHelpVisible(true)}
         style={styles.helpButton}
       >
+        <Icon icon={Info} size={14} color={colors.textMuted} />
         <Text variant="caption" style={styles.helpLabel}>
           Earnings index is an estimate
         </Text>
-        <Icon icon={Info} size={14} color={colors.textMuted} />
       </Touchable>
       <DropdownMenu label="Sort by" options={SORT_OPTIONS} value={value} onChange={onChange} />
       <Dialog

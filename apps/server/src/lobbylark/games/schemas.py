@@ -54,7 +54,6 @@ class GameHistory(ApiModel):
 
 class GameState(GameBase):
     earnings_index: OneDecimal | None = Field(description="Null outside the ranked set")
-    roblox_subgenre: str | None
     content_maturity: str | None
     up_votes: int | None
     down_votes: int | None

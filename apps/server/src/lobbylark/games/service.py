@@ -1,7 +1,7 @@
 """Builds the game list and a game's detail from stored data."""
 
-from collections.abc import Sequence
 from datetime import datetime, timedelta
+from typing import NamedTuple
 
 from sqlmodel import Session, col, func, select
 
@@ -21,6 +21,14 @@ from lobbylark.games.tracking import renew_tracking
 RECENT_PERIOD = timedelta(hours=24)
 HISTORY_PERIOD = timedelta(days=30)
 SESSION_ESTIMATE_PERIOD = timedelta(days=7)
+
+
+class HourlyRollup(NamedTuple):
+    started_at: datetime
+    sampled_at: datetime
+    playing: int
+    peak_playing: int
+    visits: int
 
 
 class GameNotFoundError(NotFoundError):
@@ -70,13 +78,16 @@ def build_game_history(*, session: Session, game: Game) -> GameHistory:
     )
 
 
-def list_hourly_rollups(*, session: Session, game: Game) -> Sequence[GameHourlyRollup]:
-    return session.exec(
-        select(GameHourlyRollup)
+def list_hourly_rollups(*, session: Session, game: Game) -> list[HourlyRollup]:
+    # Plain tuples, because building 720 model instances would dominate the request.
+    columns = [getattr(GameHourlyRollup, name) for name in HourlyRollup._fields]
+    rows = session.exec(
+        select(*columns)
         .where(GameHourlyRollup.universe_id == game.universe_id)
         .where(GameHourlyRollup.started_at >= game.fetched_at - HISTORY_PERIOD)
         .order_by(col(GameHourlyRollup.started_at))
-    ).all()
+    )
+    return [HourlyRollup(*row) for row in rows]
 
 
 def list_recent_points(*, session: Session, game: Game) -> list[PlayerPoint]:
