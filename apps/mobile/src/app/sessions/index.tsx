@@ -1,0 +1,1 @@
+export { SessionHistoryScreen as default } from '@/features/sessions/session-history-screen';
