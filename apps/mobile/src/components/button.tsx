@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   },
   regular: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 18 },
   small: { minHeight: 36, minWidth: 60, paddingHorizontal: 14 },
-  label: { flexShrink: 1 },
+  // Baloo 2 sits high in its line box.
+  label: { flexShrink: 1, paddingTop: 2 },
   smallLabel: { fontSize: 15, lineHeight: 20 },
 });

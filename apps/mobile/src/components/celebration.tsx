@@ -4,7 +4,6 @@ import Animated, {
   Easing,
   interpolate,
   useAnimatedStyle,
-  useReducedMotion,
   useSharedValue,
   withTiming,
   type SharedValue,
@@ -25,16 +24,13 @@ const PARTICLE_COLORS = [
 
 /** A burst of confetti from the centre of its parent. It plays on mount; change its `key` to replay it. */
 export function Celebration() {
-  const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
 
   useEffect(() => {
+    // With reduced motion, withTiming jumps to the end, where every particle is transparent.
     progress.set(withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }));
   }, [progress]);
 
-  if (isMotionReduced) {
-    return null;
-  }
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       {Array.from({ length: PARTICLE_COUNT }, (_, index) => (

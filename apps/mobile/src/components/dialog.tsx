@@ -95,6 +95,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
   },
-  card: { width: '100%', maxWidth: 400, gap: spacing.lg, padding: 20, borderRadius: radii.xl },
+  card: { width: '100%', maxWidth: 348, gap: spacing.lg, padding: 20, borderRadius: radii.xl },
   icon: { alignItems: 'center', marginBottom: -spacing.xs },
 });

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { applyAlpha, BORDER_WIDTH, colors, radii, spacing } from '@/theme/tokens';
 
+const BOTTOM_BAR_RADIUS = radii.xl;
+
 /** The props shared by every screen scaffold. */
 export interface ScaffoldProps {
   header: ReactNode;
@@ -58,14 +60,14 @@ export function ScreenFrame({ onRefresh, bottomBar, renderScrollView }: ScreenFr
       />
     ),
   };
-  const coveredHeight = bottomBar ? 0 : (tabBarHeight ?? insets.bottom);
+  const coveredHeight = bottomBar ? BOTTOM_BAR_RADIUS : (tabBarHeight ?? insets.bottom);
 
   return (
     <View style={styles.frame}>
       {renderScrollView(scrollProps, coveredHeight + spacing.lg)}
       {isScrolled && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
       {Boolean(bottomBar) && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView offset={{ opened: insets.bottom }} style={styles.bottomBarFrame}>
           <View style={[styles.bottomBar, { paddingBottom: insets.bottom + spacing.md }]}>
             {bottomBar}
           </View>
@@ -84,6 +86,8 @@ const styles = StyleSheet.create({
     left: 0,
     backgroundColor: applyAlpha(colors.background, 0.94),
   },
+  // The content scrolls on behind the bar's rounded corners.
+  bottomBarFrame: { marginTop: -BOTTOM_BAR_RADIUS },
   bottomBar: {
     gap: spacing.sm,
     marginHorizontal: -BORDER_WIDTH,
@@ -92,8 +96,8 @@ const styles = StyleSheet.create({
     borderWidth: BORDER_WIDTH,
     borderBottomWidth: 0,
     borderColor: colors.border,
-    borderTopLeftRadius: radii.xl,
-    borderTopRightRadius: radii.xl,
+    borderTopLeftRadius: BOTTOM_BAR_RADIUS,
+    borderTopRightRadius: BOTTOM_BAR_RADIUS,
     backgroundColor: colors.surface,
   },
 });

@@ -1,10 +1,11 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -12,25 +13,20 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import { Card } from './card';
 import { Column, Row } from './stack';
 
-/** Pulses the skeleton parts inside it, and announces them as one loading indicator. */
+const OpacityContext = createContext<SharedValue<number> | null>(null);
+
+/** Pulses the blocks inside it, and announces them as one loading indicator. Cards stay opaque, because they may overlap a header. */
 export function Skeleton({ label = 'Loading', children }: { label?: string; children: ReactNode }) {
   const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.6, { duration: 800 }), -1, true));
+    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
   }, [opacity]);
 
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-busy
-      style={[styles.group, pulseStyle]}
-    >
-      {children}
-    </Animated.View>
+    <View accessible role="progressbar" aria-label={label} aria-busy style={styles.group}>
+      <OpacityContext value={opacity}>{children}</OpacityContext>
+    </View>
   );
 }
 
@@ -45,7 +41,12 @@ export function SkeletonBlock({
   height = 12,
   radius = radii.sm,
 }: SkeletonBlockProps) {
-  return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
+  const opacity = use(OpacityContext);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity?.get() ?? 1 }));
+
+  return (
+    <Animated.View style={[styles.block, { width, height, borderRadius: radius }, pulseStyle]} />
+  );
 }
 
 export function SkeletonRows({ rowCount = 6 }: { rowCount?: number }) {
@@ -85,6 +86,6 @@ export function SkeletonStatTiles() {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.md },
-  block: { backgroundColor: colors.surfaceRaised },
+  block: { backgroundColor: colors.border },
   tile: { flex: 1, alignItems: 'center', gap: 7 },
 });

@@ -22,7 +22,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     <View
       role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.sm) }]}
     >
       <View style={styles.background} />
       {state.routes.map((route, index) => {

@@ -41,16 +41,25 @@ export interface ToastContent {
 }
 
 let visibleToast: ToastContent | undefined;
-let queuedAchievements: ToastContent[] = [];
+let queuedToasts: ToastContent[] = [];
 
-/** Replaces the visible toast. An achievement waits instead, so that it never hides an Undo or an error. */
+/** News that the user did not ask for must not hide an Undo button or an error. */
+function shouldQueueToast(content: ToastContent, currentToast: ToastContent): boolean {
+  const isCurrentUrgent = currentToast.action !== undefined || currentToast.kind === 'error';
+  return (
+    content.kind === 'achievement' ||
+    (content.kind === 'info' && !content.action && isCurrentUrgent)
+  );
+}
+
+/** Replaces the visible toast, or queues behind it. An interrupted achievement is shown again. */
 export function showToast(content: ToastContent): void {
-  if (content.kind === 'achievement' && visibleToast) {
-    queuedAchievements.push(content);
+  if (visibleToast && shouldQueueToast(content, visibleToast)) {
+    queuedToasts.push(content);
     return;
   }
   if (visibleToast?.kind === 'achievement') {
-    queuedAchievements.unshift(visibleToast);
+    queuedToasts.unshift(visibleToast);
   }
   visibleToast = content;
   TOAST_KINDS[content.kind].playHaptic?.();
@@ -71,7 +80,7 @@ export function showUndoToast(title: string, onUndo: () => void): void {
 
 function showNextToast(): void {
   visibleToast = undefined;
-  const nextToast = queuedAchievements.shift();
+  const nextToast = queuedToasts.shift();
   if (nextToast) {
     showToast(nextToast);
   }
@@ -79,7 +88,7 @@ function showNextToast(): void {
 
 function resetToasts(): void {
   visibleToast = undefined;
-  queuedAchievements = [];
+  queuedToasts = [];
 }
 
 function ToastCard({ kind, title, message, icon, badge, action }: ToastContent) {

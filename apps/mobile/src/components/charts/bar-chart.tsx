@@ -8,14 +8,13 @@ import { applyAlpha, spacing } from '@/theme/tokens';
 import { Column } from '../stack';
 import { ChartAxes, TIME_AXIS_HEIGHT, VALUE_AXIS_WIDTH } from './chart-axes';
 import { ChartReadout } from './chart-readout';
-import { getValueTicks } from './scales';
+import { getValueTicks, removeOverlappingTicks } from './scales';
 import { ScrubArea } from './scrub-area';
 import { describeSeries } from './series';
 import { useMeasuredWidth } from './use-measured-width';
 
 const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 32;
-const LABEL_CHARACTER_WIDTH = 9;
 /** The summary lists each bar up to this count, and only the range above it. */
 const MAX_LISTED_BAR_COUNT = 12;
 
@@ -32,25 +31,28 @@ interface BarChartProps {
   bars: readonly Bar[];
   color: string;
   height?: number;
+  /** The `label` of the bar highlighted before a tap. The default is the last bar. */
+  initialLabel?: string;
   formatValue?: (value: number) => string;
   formatAxisValue?: (value: number) => string;
   /** Content beside the readout. */
   trailing?: ReactNode;
 }
 
-/** Highlights the last bar until the user taps or drags to another. */
 export function BarChart({
   label,
   bars,
   color,
   height = 116,
+  initialLabel,
   formatValue = formatInteger,
   formatAxisValue = formatCompact,
   trailing,
 }: BarChartProps) {
   const { width, onLayout } = useMeasuredWidth();
   const [selectedLabel, setSelectedLabel] = useState<string>();
-  const selectedBar = bars.find((bar) => bar.label === selectedLabel) ?? bars.at(-1);
+  const selectedBar =
+    bars.find((bar) => bar.label === (selectedLabel ?? initialLabel)) ?? bars.at(-1);
   const size = { width: width - VALUE_AXIS_WIDTH, height };
   const bandWidth = size.width / bars.length;
   const scale = scaleLinear(
@@ -124,13 +126,10 @@ function describeBars(
   return `${label}: ${bars.map((bar) => `${bar.label} ${formatBarValue(bar, formatValue)}`).join(', ')}`;
 }
 
-/** Labels the last bar and as many before it as fit without overlap. */
 function getBarTicks(bars: readonly Bar[], bandWidth: number) {
-  const labelWidth = Math.max(...bars.map((bar) => bar.axisLabel.length)) * LABEL_CHARACTER_WIDTH;
-  const stride = Math.ceil(labelWidth / bandWidth);
-  return bars
-    .map((bar, index) => ({ position: (index + 0.5) * bandWidth, label: bar.axisLabel }))
-    .filter((_, index) => (bars.length - 1 - index) % stride === 0);
+  return removeOverlappingTicks(
+    bars.map((bar, index) => ({ position: (index + 0.5) * bandWidth, label: bar.axisLabel })),
+  );
 }
 
 const styles = StyleSheet.create({

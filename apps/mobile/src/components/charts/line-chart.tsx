@@ -1,19 +1,16 @@
 import { format } from 'date-fns/format';
 import ChartSpline from 'lucide-react-native/icons/chart-spline';
-import Triangle from 'lucide-react-native/icons/triangle';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCompact, formatInteger } from '@/lib/format';
-import { colors } from '@/theme/tokens';
 
 import { ArtToken } from '../art-token';
-import { Icon } from '../icon';
 import { Column, Row } from '../stack';
 import { Text } from '../text';
 import { TIME_AXIS_HEIGHT, VALUE_AXIS_WIDTH } from './chart-axes';
 import { ChartReadout } from './chart-readout';
-import { LineCursor, LinePlot } from './line-plot';
+import { LineCursor, LinePlot, MarkerLegend } from './line-plot';
 import { createScales } from './scales';
 import { ScrubArea } from './scrub-area';
 import {
@@ -27,6 +24,10 @@ import {
 import { useMeasuredWidth } from './use-measured-width';
 
 const PLOT_HEIGHT = 132;
+const COLLECTING_CONTENT = {
+  title: 'Collecting data',
+  message: 'Check back soon to see this chart.',
+};
 
 function formatDateTime(time: number): string {
   return format(time, 'MMM d, h:mm a');
@@ -45,6 +46,8 @@ export interface LineChartProps {
   formatAxisTime?: (time: number) => string;
   /** Events to mark on the time axis, and their legend. */
   markers?: { label: string; times: readonly number[] };
+  /** Replaces the "Collecting data" text of a series without samples. */
+  emptyContent?: { title: string; message: string };
   /** Content beside the readout. */
   trailing?: ReactNode;
 }
@@ -52,6 +55,7 @@ export interface LineChartProps {
 export function LineChart({
   points: sourcePoints,
   maxIntervalMs = Infinity,
+  emptyContent = COLLECTING_CONTENT,
   ...chartProps
 }: LineChartProps) {
   const points = insertGaps(sourcePoints, maxIntervalMs);
@@ -68,9 +72,9 @@ export function LineChart({
       </Row>
       <Column gap="xs" style={styles.placeholder}>
         <ArtToken icon={ChartSpline} color={chartProps.color} />
-        <Text variant="bodyStrong">Collecting data</Text>
+        <Text variant="bodyStrong">{emptyContent.title}</Text>
         <Text variant="caption" align="center">
-          Check back soon to see this chart.
+          {emptyContent.message}
         </Text>
       </Column>
     </Column>
@@ -127,12 +131,7 @@ function ScrubbableChart({
           </>
         )}
       </ScrubArea>
-      {markers && markerTimes.length > 0 && (
-        <Row gap="xs">
-          <Icon icon={Triangle} size={11} color={colors.highlight} />
-          <Text variant="small">{markers.label}</Text>
-        </Row>
-      )}
+      {markers && markerTimes.length > 0 && <MarkerLegend label={markers.label} />}
     </Column>
   );
 }

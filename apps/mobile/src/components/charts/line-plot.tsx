@@ -3,15 +3,14 @@ import Svg, { Circle, Line, Path } from 'react-native-svg';
 
 import { colors } from '@/theme/tokens';
 
+import { Row } from '../stack';
+import { Text } from '../text';
 import { ChartAxes } from './chart-axes';
 import { getTimeTicks, getValueTicks, type PlotSize, type Scales } from './scales';
 import { downsamplePoints, type ChartPoint } from './series';
 import { SeriesShape } from './series-shape';
 
 const BUCKET_COUNT = 120;
-const MIN_TIME_TICK_SPACING = 56;
-/** Half a label's width: a tick nearer to the left edge would overflow the card. */
-const MIN_TIME_TICK_POSITION = 12;
 
 interface LinePlotProps {
   points: readonly ChartPoint[];
@@ -33,14 +32,13 @@ export function LinePlot({
   formatAxisValue,
   formatAxisTime,
 }: LinePlotProps) {
-  const maxTickCount = Math.max(2, Math.floor(size.width / MIN_TIME_TICK_SPACING));
-  const xTicks = getTimeTicks(scales.x, maxTickCount, formatAxisTime).filter(
-    (tick) => tick.position >= MIN_TIME_TICK_POSITION,
-  );
-
   return (
     <>
-      <ChartAxes size={size} xTicks={xTicks} yTicks={getValueTicks(scales.y, formatAxisValue)} />
+      <ChartAxes
+        size={size}
+        xTicks={getTimeTicks(scales.x, formatAxisTime)}
+        yTicks={getValueTicks(scales.y, formatAxisValue)}
+      />
       <View style={StyleSheet.absoluteFill}>
         <Svg {...size}>
           <SeriesShape
@@ -50,15 +48,26 @@ export function LinePlot({
             color={color}
           />
           {markerTimes.map((time) => (
-            <Path
-              key={time}
-              d={`M${String(scales.x(time))},${String(size.height - 9)} l5,9 h-10 Z`}
-              fill={colors.highlight}
-            />
+            <MarkerShape key={time} x={scales.x(time)} bottom={size.height} />
           ))}
         </Svg>
       </View>
     </>
+  );
+}
+
+function MarkerShape({ x, bottom }: { x: number; bottom: number }) {
+  return <Path d={`M${x},${bottom - 9} l5,9 h-10 Z`} fill={colors.highlight} />;
+}
+
+export function MarkerLegend({ label }: { label: string }) {
+  return (
+    <Row gap="xs">
+      <Svg aria-hidden width={12} height={10}>
+        <MarkerShape x={6} bottom={10} />
+      </Svg>
+      <Text variant="small">{label}</Text>
+    </Row>
   );
 }
 

@@ -5,6 +5,11 @@ import { findExtremes, type ChartPoint } from './series';
 
 /** Keeps a dot or a thick stroke at the edge of the data inside the drawing. */
 const PLOT_INSET = 6;
+const TIME_TICK_COUNT = 7;
+/** The width of a character at the largest axis font size, including its share of the gap. */
+const LABEL_CHARACTER_WIDTH = 9;
+/** A label may extend this far into the card's padding. */
+const MAX_LABEL_OVERFLOW = 16;
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 
@@ -48,22 +53,30 @@ export function getValueTicks(
   );
 }
 
-/** Returns at most `maxTickCount` calendar-aligned ticks. */
+/** Returns calendar-aligned ticks whose labels neither overlap nor leave the card on the left. */
 export function getTimeTicks(
   scale: Scales['x'],
-  maxTickCount: number,
   formatTime?: (time: number) => string,
 ): AxisTick[] {
   const [startTime = 0, endTime = 0] = scale.domain().map(Number);
   const pattern = chooseAxisPattern(endTime - startTime);
-  const ticks = removeRepeatedLabels(
-    scale.ticks(maxTickCount).map((date) => ({
-      position: scale(date),
-      label: formatTime ? formatTime(date.getTime()) : format(date, pattern),
-    })),
+  const ticks = scale.ticks(TIME_TICK_COUNT).map((date) => ({
+    position: scale(date),
+    label: formatTime ? formatTime(date.getTime()) : format(date, pattern),
+  }));
+  return removeOverlappingTicks(removeRepeatedLabels(ticks));
+}
+
+/** Keeps the last of the evenly spaced `ticks`, and every nth before it, so that their labels fit. */
+export function removeOverlappingTicks(ticks: readonly AxisTick[]): AxisTick[] {
+  const [first, second] = ticks;
+  const labelWidth = Math.max(0, ...ticks.map((tick) => tick.label.length)) * LABEL_CHARACTER_WIDTH;
+  const stride = first && second ? Math.ceil(labelWidth / (second.position - first.position)) : 1;
+  return ticks.filter(
+    (tick, index) =>
+      (ticks.length - 1 - index) % stride === 0 &&
+      tick.position - labelWidth / 2 >= -MAX_LABEL_OVERFLOW,
   );
-  const stride = Math.ceil(ticks.length / maxTickCount);
-  return ticks.filter((_, index) => index % stride === 0);
 }
 
 function chooseAxisPattern(durationMs: number): string {

@@ -1,12 +1,14 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { DatePickerModal, en, registerTranslation } from 'react-native-paper-dates';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, en, registerTranslation } from 'react-native-paper-dates';
 
+import { formatLocalDate, parseLocalDate, type LocalDate } from '@/lib/dates';
 import { colors } from '@/theme/tokens';
 
+import { Dialog } from '../dialog';
 import { Icon } from '../icon';
 import { FieldFrame, type FieldProps } from './field-frame';
 import { PickerButton } from './picker-button';
@@ -14,11 +16,11 @@ import { PickerButton } from './picker-button';
 registerTranslation('en', en);
 
 interface DateFieldProps<Input extends FieldValues, Output> extends FieldProps<Input, Output> {
-  /** The last date that can be chosen, as `yyyy-MM-dd`. */
-  maxDate?: string;
+  /** The last date that can be chosen. */
+  maxDate?: LocalDate;
 }
 
-/** The form value is a local date, as `yyyy-MM-dd`. */
+/** The form value is a `LocalDate`. */
 export function DateField<Input extends FieldValues, Output>({
   control,
   name,
@@ -28,7 +30,8 @@ export function DateField<Input extends FieldValues, Output>({
 }: DateFieldProps<Input, Output>) {
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const selectedDate = parseISO(field.value);
+  const selectedDate = parseLocalDate(field.value);
+  const closePicker = () => setIsPickerOpen(false);
 
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error?.message}>
@@ -40,26 +43,31 @@ export function DateField<Input extends FieldValues, Output>({
           setIsPickerOpen(true);
         }}
       />
-      {isPickerOpen && (
-        <DatePickerModal
-          visible
-          locale="en"
-          mode="single"
-          label={label}
-          saveLabel="Done"
-          inputEnabled={false}
-          startWeekOnMonday
-          date={selectedDate}
-          validRange={{ endDate: maxDate === undefined ? undefined : parseISO(maxDate) }}
-          onDismiss={() => {
-            setIsPickerOpen(false);
-          }}
-          onConfirm={({ date }) => {
-            setIsPickerOpen(false);
-            field.onChange(format(date ?? selectedDate, 'yyyy-MM-dd'));
-          }}
-        />
-      )}
+      <Dialog
+        isVisible={isPickerOpen}
+        title="Pick a day"
+        onDismiss={closePicker}
+        actions={[{ label: 'Cancel', tone: 'neutral', onPress: closePicker }]}
+      >
+        <View style={styles.calendar}>
+          <Calendar
+            locale="en"
+            mode="single"
+            startWeekOnMonday
+            date={selectedDate}
+            validRange={{ endDate: maxDate === undefined ? undefined : parseLocalDate(maxDate) }}
+            onChange={({ date }) => {
+              closePicker();
+              field.onChange(formatLocalDate(date ?? selectedDate));
+            }}
+          />
+        </View>
+      </Dialog>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven days need the dialog's padding too. The height fits a month of six weeks.
+  calendar: { height: 420, marginHorizontal: -18, marginVertical: -16 },
+});

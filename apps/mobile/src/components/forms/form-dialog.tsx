@@ -7,6 +7,7 @@ import { useSubmit, type SubmitProps } from './use-submit';
 interface FormDialogProps<Input extends FieldValues, Output>
   extends SubmitProps<Input, Output>, Omit<DialogProps, 'isVisible' | 'actions'> {
   submitLabel?: string;
+  cancelLabel?: string;
 }
 
 /** A dialog for one or two fields. It is visible while mounted, so each opening starts a new form. */
@@ -14,6 +15,7 @@ export function FormDialog<Input extends FieldValues, Output>({
   form,
   onSubmit,
   submitLabel = 'Save',
+  cancelLabel = 'Cancel',
   children,
   ...dialogProps
 }: FormDialogProps<Input, Output>) {
@@ -24,7 +26,7 @@ export function FormDialog<Input extends FieldValues, Output>({
       {...dialogProps}
       isVisible
       actions={[
-        { label: 'Cancel', tone: 'neutral', onPress: dialogProps.onDismiss },
+        { label: cancelLabel, tone: 'neutral', onPress: dialogProps.onDismiss },
         { label: submitLabel, onPress: submit, isBusy: isSubmitting },
       ]}
     >
