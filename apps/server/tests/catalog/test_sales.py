@@ -39,7 +39,7 @@ def test_new_day_is_fetched_right_after_midnight(client, roblox, clock):
     assert [day["price"] for day in get_item(client, item)["priceHistory"]] == [900, 950]
 
 
-@pytest.mark.parametrize("fault", [Fault.SERVER_ERROR, Fault.HTML, Fault.HANG, Fault.RATE_LIMITED])
+@pytest.mark.parametrize("fault", list(Fault))
 def test_failed_fetch_keeps_the_history_and_is_reported(client, roblox, clock, session, fault):
     item = add_sold_out_limited(roblox, sales=build_sales(clock, prices=[1000] * 7 + [1100] * 3))
     run_refresh(client)

@@ -65,10 +65,10 @@ def _fetch_watched_rows(
 def _refresh_sales(context: Context) -> None:
     now = context.clock.get_now()
     with Session(context.engine) as session:
-        due_items = sales.get_due_items(session=session, now=now)
-    result = context.roblox.fetch_resale_data(due_items)
-    items = list(due_items.values())
+        items = sales.get_due_items(session=session, now=now)
+    result = context.roblox.fetch_resale_data(items)
+    item_ids = [item.item_id for item in items.values()]
     with Session(context.engine) as session, session.begin():
-        sales.store_sales(session=session, items=items, result=result, fetched_at=now)
-        update_summaries(session=session, now=now, item_ids=[item.item_id for item in items])
-    record_source_outcome(context, "catalog_sales", result.error)
+        error = sales.store_sales(session=session, items=items, result=result, fetched_at=now)
+        update_summaries(session=session, now=now, item_ids=item_ids)
+    record_source_outcome(context, "catalog_sales", error)
