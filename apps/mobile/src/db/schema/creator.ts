@@ -1,7 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { createSelectSchema } from 'drizzle-zod';
 
-import { defineRecordType, localDateSchema, recordColumns } from '../record-type';
+import { defineRecordType, localDateSchema, recordColumns, type RecordInput } from '../record-type';
 
 export const MAX_ROBUX_AMOUNT = 100_000_000_000;
 export const EARNING_SOURCES = ['engagement', 'sales', 'other'] as const;
@@ -14,6 +14,8 @@ export const earningEntryTable = sqliteTable('earning_entry', {
   source: text({ enum: EARNING_SOURCES }).notNull(),
   isAfterFees: integer({ mode: 'boolean' }).notNull(),
 });
+
+export type EarningEntry = RecordInput<typeof earningEntryTable>;
 
 export const earningEntryType = defineRecordType({
   table: earningEntryTable,
@@ -31,6 +33,8 @@ export const balanceChangeTable = sqliteTable('balance_change', {
   amount: integer().notNull(),
   date: text().notNull(),
 });
+
+export type BalanceChange = RecordInput<typeof balanceChangeTable>;
 
 export const balanceChangeType = defineRecordType({
   table: balanceChangeTable,

@@ -6,6 +6,7 @@ import { defineRecordType, recordColumns } from '../record-type';
 import { MAX_ROBUX_AMOUNT } from './creator';
 
 export const THRESHOLD_RANGE = { min: 1, max: MAX_ROBUX_AMOUNT };
+export const COMMISSION_RANGE = { min: 0, max: 100 };
 
 export const settingsSchema = z.object({
   alertNotifications: z.boolean().default(true),
@@ -15,7 +16,7 @@ export const settingsSchema = z.object({
   adConsent: z.boolean().default(false),
   creatorMode: z.boolean().default(false),
   threshold: z.int().min(THRESHOLD_RANGE.min).max(THRESHOLD_RANGE.max).default(30_000),
-  commissionPct: z.number().min(0).max(100).default(70),
+  commissionPct: z.int().min(COMMISSION_RANGE.min).max(COMMISSION_RANGE.max).default(70),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -11,6 +11,7 @@ import { SectionHeading } from '@/components/section-heading';
 import { useSettings } from '@/db/settings';
 import { AdConsentRow } from '@/features/ads/ad-consent-row';
 import { BackupRow } from '@/features/backup/backup-row';
+import { CreatorSettingRow } from '@/features/creator/creator-setting-row';
 import { ExportRow } from '@/features/data/export-row';
 import { ImportRow } from '@/features/data/import-row';
 import { PlusRow } from '@/features/plus/plus-row';
@@ -18,7 +19,6 @@ import { colors } from '@/theme/tokens';
 
 import { DeleteAllRow } from './delete-all-row';
 import { NotificationSettings } from './notification-settings';
-import { ThresholdRow } from './threshold-row';
 
 export function SettingsScreen() {
   const settings = useSettings();
@@ -30,7 +30,7 @@ export function SettingsScreen() {
 
       <SectionHeading title="Preferences" icon={SlidersHorizontal} />
       <RowGroup>
-        <ThresholdRow threshold={settings.threshold} />
+        <CreatorSettingRow name="threshold" />
         <AdConsentRow />
         <PlusRow />
       </RowGroup>

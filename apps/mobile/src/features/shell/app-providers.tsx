@@ -7,6 +7,7 @@ import { PaperProvider } from 'react-native-paper';
 
 import { getErrorMessage } from '@/api/errors';
 import { createQueryClient } from '@/api/query-client';
+import { paperSettings } from '@/components/paper-settings';
 import { showToast, ToastHost } from '@/components/toast';
 import { invalidateQueriesOnWrite } from '@/db/local-queries';
 import { AccountProvider } from '@/features/account/account-context';
@@ -38,7 +39,7 @@ export function AppProviders({ children }: PropsWithChildren) {
     <GestureHandlerRootView style={styles.root}>
       <KeyboardProvider>
         <QueryClientProvider client={queryClient}>
-          <PaperProvider theme={paperTheme}>
+          <PaperProvider theme={paperTheme} settings={paperSettings}>
             <AccountProvider>{children}</AccountProvider>
             <ToastHost />
           </PaperProvider>

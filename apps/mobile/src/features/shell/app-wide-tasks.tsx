@@ -4,6 +4,7 @@ import { usePriceAlerts } from '@/features/alerts/use-price-alerts';
 import { useAutomaticBackup } from '@/features/backup/backup-queries';
 import { useFirstPicksRequest } from '@/features/coach/picks-queries';
 import { useReferralSummary } from '@/features/invite/referral-queries';
+import { useLiveUpdates } from '@/features/live-updates/use-live-updates';
 import { useMissionTasks } from '@/features/missions/use-mission-tasks';
 import { useHasPlus } from '@/features/plus/plus-queries';
 import { useWeeklyReports } from '@/features/reports/use-weekly-reports';
@@ -16,6 +17,7 @@ import { useNotificationTaps } from './use-notification-taps';
 export function AppWideTasks() {
   useLaunchPrefetch();
   useNotificationTaps();
+  useLiveUpdates();
   usePriceAlerts();
   useMissionTasks();
   useAchievementUnlocks();

@@ -1,0 +1,102 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Dialog } from '@/components/dialog';
+import { FilterChips } from '@/components/filter-chips';
+import { FieldFrame, type FieldProps } from '@/components/forms/field-frame';
+import { PickerButton } from '@/components/forms/picker-button';
+import { Icon } from '@/components/icon';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useToday } from '@/services/use-time';
+import { colors, MIN_TOUCH_SIZE } from '@/theme/tokens';
+
+import { formatMonth, getMonth, listMonths, type Month } from './months';
+
+interface MonthDialogProps {
+  value: Month;
+  onChange: (month: Month) => void;
+  onClose: () => void;
+}
+
+function MonthDialog({ value, onChange, onClose }: MonthDialogProps) {
+  const currentMonth = getMonth(useToday());
+  const [year, setYear] = useState(Number(formatMonth(value, 'yyyy')));
+  const months = listMonths(`${year}-12`, 12).filter((month) => month <= currentMonth);
+
+  return (
+    <Dialog
+      isVisible
+      title="Pick a month"
+      onDismiss={onClose}
+      actions={[{ label: 'Cancel', tone: 'neutral', onPress: onClose }]}
+    >
+      <Row isSpaceBetween>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous year"
+          variant="raised"
+          onPress={() => setYear(year - 1)}
+        />
+        <Text variant="heading">{year}</Text>
+        <View style={styles.buttonSlot}>
+          {`${year}-12` < currentMonth && (
+            <IconButton
+              icon={ChevronRight}
+              label="Next year"
+              variant="raised"
+              onPress={() => setYear(year + 1)}
+            />
+          )}
+        </View>
+      </Row>
+      <FilterChips
+        isWrapping
+        label="Month"
+        options={months.map((month) => ({ value: month, label: formatMonth(month, 'MMM') }))}
+        value={value}
+        onChange={(month) => {
+          onChange(month);
+          onClose();
+        }}
+      />
+    </Dialog>
+  );
+}
+
+/** The form value is a `Month`, up to the current one. */
+export function MonthField<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldProps<Input, Output>) {
+  const { field } = useController({ control, name });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  return (
+    <FieldFrame label={label}>
+      <PickerButton
+        label={label}
+        valueLabel={formatMonth(field.value)}
+        leading={<Icon icon={CalendarDays} color={colors.secondary} />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      {isPickerOpen && (
+        <MonthDialog
+          value={field.value}
+          onChange={field.onChange}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttonSlot: { minWidth: MIN_TOUCH_SIZE },
+});
