@@ -47,7 +47,7 @@ test('a trader studies a limited, sets a target and is warned about an inflated 
 
   await test.step('reads the watchlist and the chart offline after a restart', async () => {
     await phone.launchOffline('/watchlist');
-    await expect(page.getByText(/Offline · as of/)).toBeVisible();
+    await expect(page.getByText(/Offline · as of/).filter({ visible: true })).toBeVisible();
     await expect(page.getByRole('button', { name: 'Alerts', exact: true })).toBeVisible();
     await itemRow.click();
     await expect(page.getByRole('img', { name: /^Average sale/ })).toBeVisible();

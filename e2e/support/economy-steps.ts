@@ -6,7 +6,7 @@ export const SAMPLE_ITEMS = {
   oftenSold: { itemId: '88000000002', name: 'Aurora Crown' },
   inflated: { itemId: '88000000005', name: 'Phantom Top Hat' },
   inStock: { itemId: '88000000007', name: 'Comet Backpack' },
-  neverSold: { itemId: '88000000013', name: 'Founder’s Spectacles' },
+  neverSold: { itemId: '88000000013', name: "Founder's Spectacles" },
 };
 
 export async function watchOpenItem(page: Page): Promise<void> {

@@ -1,14 +1,14 @@
 import type { PriceAlert } from '@/db/schema/alerts';
 import { formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
-import { formatChange, formatInteger } from '@/lib/format';
+import { formatInteger } from '@/lib/format';
 
 import { getSpikePrice, SPIKE_PCT, type Target } from './alert-rules';
 
-/** Returns what happened, such as "Jumped +16.0%", without the item's name. */
+/** Returns what happened, such as "Jumped 16%", without the item's name. */
 export function describeAlertEvent({ kind, oldPrice, newPrice }: PriceAlert): string {
   if (kind === 'above') return 'Rose to your target';
   if (kind === 'below') return 'Dropped to your target';
-  return `Jumped ${formatChange(((newPrice - oldPrice) * 100) / Math.max(oldPrice, 1))}`;
+  return `Jumped ${formatInteger(((newPrice - oldPrice) * 100) / Math.max(oldPrice, 1))}%`;
 }
 
 export function describeAlertPrices({ oldPrice, newPrice, priceType }: PriceAlert): string {

@@ -4,12 +4,12 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Eye from 'lucide-react-native/icons/eye';
 
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { ListScreen } from '@/components/list-screen';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { QueryStatus } from '@/components/query-status';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonRows } from '@/components/skeleton';
 import { useLocalMutation } from '@/db/local-queries';
 
 import { markAlertsRead, useAlerts, useUnreadAlertCount } from './alert-records';
@@ -71,12 +71,11 @@ function AlertsHeader() {
 
 function AlertsPlaceholder({ hasWatches }: { hasWatches: boolean }) {
   const query = useAlerts();
-  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
-  if (query.isPending) {
+  if (query.data === undefined) {
     return (
-      <Skeleton>
+      <LocalQueryFallback query={query}>
         <SkeletonRows rowCount={4} />
-      </Skeleton>
+      </LocalQueryFallback>
     );
   }
   return (
@@ -88,7 +87,7 @@ function AlertsPlaceholder({ hasWatches }: { hasWatches: boolean }) {
           ? `They show up here when an item you watch jumps ${SPIKE_PCT}% or hits your target.`
           : `Watch an item, and we’ll tell you when its price jumps ${SPIKE_PCT}%.`
       }
-      action={{ label: 'Browse items', onPress: () => router.navigate('/economy') }}
+      action={{ label: 'Browse items', onPress: () => router.dismissTo('/economy') }}
     />
   );
 }

@@ -31,7 +31,7 @@ test('the notification names the price type and opens the item', async () => {
 
   expect(services.push.delivered).toMatchObject([
     {
-      title: 'Midnight Top Hat: Jumped +16.0%',
+      title: 'Midnight Top Hat: Jumped 16%',
       body: 'Lowest asking price went from 100 to 116.',
       path: '/items/7',
     },

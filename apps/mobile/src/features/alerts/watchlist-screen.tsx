@@ -4,13 +4,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import type { ItemSummary } from '@/api/generated/types.gen';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { ListScreen } from '@/components/list-screen';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { QueryStatus } from '@/components/query-status';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonRows } from '@/components/skeleton';
 import type { WatchedItem } from '@/db/schema/alerts';
 import { indexNewestItems, useListedItems } from '@/features/items/item-queries';
 import { ItemRow } from '@/features/items/item-row';
@@ -94,12 +94,11 @@ function WatchRow({ watch: { watchedItem, state }, item, onUnwatch }: WatchRowPr
 
 function WatchlistPlaceholder() {
   const query = useWatches();
-  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
-  if (query.isPending) {
+  if (query.data === undefined) {
     return (
-      <Skeleton>
+      <LocalQueryFallback query={query}>
         <SkeletonRows rowCount={4} />
-      </Skeleton>
+      </LocalQueryFallback>
     );
   }
   return (
@@ -107,7 +106,7 @@ function WatchlistPlaceholder() {
       icon={binoculars}
       title="Nothing on your watchlist"
       message="Open an item and turn on Watch value to follow its price."
-      action={{ label: 'Browse items', onPress: () => router.navigate('/economy') }}
+      action={{ label: 'Browse items', onPress: () => router.dismissTo('/economy') }}
     />
   );
 }

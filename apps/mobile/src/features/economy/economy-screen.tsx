@@ -18,6 +18,7 @@ import { ItemRow } from '@/features/items/item-row';
 import { SEGMENT_LABELS } from '@/features/items/item-text';
 import { formatAge } from '@/lib/dates';
 import { searchByName } from '@/lib/text';
+import { useServices } from '@/services/services-context';
 import { useNow } from '@/services/use-time';
 
 import { EconomyPlaceholder } from './economy-placeholder';
@@ -26,6 +27,12 @@ const SEGMENT_OPTIONS = CATALOG_SEGMENTS.map((value) => ({ value, label: SEGMENT
 /** The sponsor card follows this row. */
 const SPONSOR_ROW_INDEX = 5;
 
+function useSubtitle(fetchedAt: string | null | undefined): string {
+  const now = useNow();
+  const label = useServices().dataSourceLabel ?? 'Prices in Robux';
+  return fetchedAt ? `${label} · ${formatAge(fetchedAt, now)}` : label;
+}
+
 export function EconomyScreen() {
   const [segment, setSegment] = useState<CatalogSegment>('limited');
   const [searchText, setSearchText] = useState('');
@@ -33,14 +40,14 @@ export function EconomyScreen() {
   const query = useItemList(segment);
   const items = searchByName(query.data?.items ?? [], deferredSearchText);
   const fetchedAt = query.data?.fetchedAt;
-  const now = useNow();
+  const subtitle = useSubtitle(fetchedAt);
 
   return (
     <ListScreen
       header={
         <Header
           title="Economy"
-          subtitle={fetchedAt ? `In Robux · ${formatAge(fetchedAt, now)}` : 'Prices in Robux'}
+          subtitle={subtitle}
           hasBackButton
           actions={
             <>
@@ -74,7 +81,7 @@ export function EconomyScreen() {
     >
       {query.data && <QueryStatus query={query} sampledAt={fetchedAt} />}
       {segment === 'movers' && items.length > 0 && (
-        <Text variant="caption">What buyers paid in the last 3 days, against the week before.</Text>
+        <Text variant="caption">Sale prices: last 3 days vs. the week before</Text>
       )}
     </ListScreen>
   );

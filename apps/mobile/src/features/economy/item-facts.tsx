@@ -4,8 +4,8 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Row } from '@/components/stack';
 import { StatTiles } from '@/components/stat-tiles';
 import { Text } from '@/components/text';
-import { getTrendColor, TrendLabel } from '@/components/trend-label';
-import { describeStock, formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
+import { getTrendColor } from '@/components/trend-label';
+import { describeStock, formatPrice, SHORT_PRICE_TYPE_LABELS } from '@/features/items/item-text';
 import { formatChange, formatInteger } from '@/lib/format';
 import { colors } from '@/theme/tokens';
 
@@ -22,7 +22,7 @@ interface ItemTilesProps {
 
 export function ItemTiles({ item, yesterdaySaleCount }: ItemTilesProps) {
   const priceStat = {
-    label: item.priceType ? PRICE_TYPE_LABELS[item.priceType] : 'Price now',
+    label: item.priceType ? SHORT_PRICE_TYPE_LABELS[item.priceType] : 'Price now',
     value: formatPrice(item.price),
     color: colors.warning,
   };
@@ -63,12 +63,6 @@ export function RarityCard({ item }: { item: ItemSummary }) {
       </Row>
       {remaining !== null && total !== null && (
         <ProgressBar progress={remaining / total} label="Copies left" color={colors.highlight} />
-      )}
-      {isLimited && (
-        <Row isSpaceBetween isWrapping>
-          <Text variant="caption">Sale price, last 3 days</Text>
-          <TrendLabel changePct={item.changePct} unknownLabel="Too few resales" />
-        </Row>
       )}
     </Card>
   );

@@ -1,8 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { DailyPrice, ItemDetail } from '@/api/generated/types.gen';
+import { Card } from '@/components/card';
 import { BarChart } from '@/components/charts/bar-chart';
-import { ChartCard } from '@/components/charts/chart-card';
+import { LineChart } from '@/components/charts/line-chart';
+import { Segments } from '@/components/segments';
+import { Column } from '@/components/stack';
+import { Text } from '@/components/text';
+import { TrendLabel } from '@/components/trend-label';
 import { formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
 import { colors } from '@/theme/tokens';
 
@@ -39,18 +45,35 @@ export function PriceHistoryCard({ item }: { item: ItemDetail }) {
   const sampleLabel = item.priceType ? PRICE_TYPE_LABELS[item.priceType] : 'Price';
 
   return (
-    <ChartCard
-      label={showsSales ? 'Average sale' : sampleLabel}
-      points={isRecent ? buildRecentPoints(item) : buildDailyPoints(days)}
-      color={colors.warning}
-      formatValue={formatPrice}
-      formatTime={isRecent ? undefined : formatDay}
-      formatAxisTime={isRecent ? undefined : formatDay}
-      emptyContent={showsSales ? NO_SALES_CONTENT : OFF_SALE_CONTENT}
-      range={{ options: RANGE_OPTIONS, value: dayCount, onChange: setDayCount }}
-    >
+    <Card>
+      <Segments
+        label="Time range"
+        variant="card"
+        options={RANGE_OPTIONS}
+        value={dayCount}
+        onChange={setDayCount}
+      />
+      <LineChart
+        label={showsSales ? 'Average sale' : sampleLabel}
+        points={isRecent ? buildRecentPoints(item) : buildDailyPoints(days)}
+        color={colors.warning}
+        formatValue={formatPrice}
+        formatTime={isRecent ? undefined : formatDay}
+        formatAxisTime={isRecent ? undefined : formatDay}
+        emptyContent={showsSales ? NO_SALES_CONTENT : OFF_SALE_CONTENT}
+        trailing={showsSales && item.changePct !== null && <SaleTrend changePct={item.changePct} />}
+      />
       {showsSales && days.some((day) => day.saleCount) && <VolumeChart days={days} />}
-    </ChartCard>
+    </Card>
+  );
+}
+
+function SaleTrend({ changePct }: { changePct: number }) {
+  return (
+    <Column gap="xs" style={styles.trend}>
+      <TrendLabel changePct={changePct} />
+      <Text variant="small">Last 3 days</Text>
+    </Column>
   );
 }
 
@@ -66,3 +89,7 @@ function VolumeChart({ days }: { days: readonly DailyPrice[] }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  trend: { alignItems: 'flex-end' },
+});

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import type { ItemSummary, PriceType } from '@/api/generated/types.gen';
+import type { ItemSummary } from '@/api/generated/types.gen';
 import { Card } from '@/components/card';
 import { Sparkline } from '@/components/charts/sparkline';
 import { Icon } from '@/components/icon';
@@ -14,14 +14,16 @@ import { formatChange } from '@/lib/format';
 import { colors, spacing } from '@/theme/tokens';
 
 import { openItem } from './item-links';
-import { describeStock, formatPrice, INFLATION_TITLE, PRICE_TYPE_LABELS } from './item-text';
+import {
+  describeStock,
+  formatPrice,
+  INFLATION_TITLE,
+  PRICE_TYPE_LABELS,
+  SHORT_PRICE_TYPE_LABELS,
+} from './item-text';
 import { ItemThumbnail } from './item-thumbnail';
 
 const MIN_SPARKLINE_SCREEN_WIDTH = 375;
-const SHORT_PRICE_TYPE_LABELS: Record<PriceType, string> = {
-  list: 'List price',
-  resale: 'Lowest ask',
-};
 
 interface ItemRowProps {
   item: ItemSummary;

@@ -22,6 +22,11 @@ export const PRICE_TYPE_LABELS: Record<PriceType, string> = {
   resale: 'Lowest asking price',
 };
 
+export const SHORT_PRICE_TYPE_LABELS: Record<PriceType, string> = {
+  list: 'List price',
+  resale: 'Lowest ask',
+};
+
 export function formatPrice(price: number | null): string {
   if (price === null) return 'Off sale';
   if (price === 0) return 'Free';
