@@ -125,3 +125,18 @@ def test_failed_first_build_is_retried_by_the_next_request(builder, client):
     builder.is_database_down = False
 
     assert (first_response.status_code, client.get("/names").status_code) == (503, 200)
+
+
+def test_topic_is_announced_only_once_its_list_is_rebuilt(builder, client):
+    client.get("/names")
+    changes = client.app_state["version_watcher"].subscribe_to_changes()
+    builder.is_database_down = True
+    publish_change(client, DataTopic.GAMES)
+    publish_change(client, DataTopic.CATALOG)
+    topics_while_failing = client.portal.call(changes.__anext__)
+    builder.is_database_down = False
+
+    poll_versions(client)
+
+    assert topics_while_failing == [DataTopic.CATALOG]
+    assert client.portal.call(changes.__anext__) == [DataTopic.GAMES]

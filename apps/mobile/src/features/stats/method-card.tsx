@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-
 import type { MeasurementType, MetricDetail } from '@/api/generated/types.gen';
 import { Card } from '@/components/card';
 import { Chip } from '@/components/chip';
@@ -7,7 +5,7 @@ import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { colors } from '@/theme/tokens';
 
-import { MEASUREMENT_LABELS, parseStepTime } from './metric-format';
+import { MEASUREMENT_LABELS } from './metric-format';
 
 const MEASUREMENT_COLORS: Record<MeasurementType, string> = {
   measured: colors.success,
@@ -16,7 +14,7 @@ const MEASUREMENT_COLORS: Record<MeasurementType, string> = {
 };
 
 export function MethodCard({ detail }: { detail: MetricDetail }) {
-  const { measurementType, method, source, updatedAt } = detail;
+  const { measurementType, method, source } = detail;
 
   return (
     <Card>
@@ -30,11 +28,7 @@ export function MethodCard({ detail }: { detail: MetricDetail }) {
         />
       </Row>
       <Text>{method}</Text>
-      {source !== null && updatedAt !== null && (
-        <Text variant="caption">
-          Source: {source}. Checked {format(parseStepTime(updatedAt, 'day'), 'MMM d, yyyy')}.
-        </Text>
-      )}
+      {source !== null && <Text variant="caption">Source: {source}</Text>}
     </Card>
   );
 }

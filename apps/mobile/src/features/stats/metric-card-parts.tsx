@@ -36,25 +36,30 @@ export function MetricValue({ metric, isSpaceBetween }: MetricValueProps) {
   );
 }
 
-/** A series without samples is an empty dashed frame, which cannot be mistaken for a flat line. */
+/** Until two samples make a line, a dashed frame marks where it will appear. */
 export function MetricSparkline({ metric }: { metric: Metric }) {
-  if (metric.spark.every((value) => value === null)) return <View style={styles.emptyFrame} />;
+  const sampleCount = metric.spark.filter((value) => value !== null).length;
 
   return (
-    <Sparkline
-      label={metric.label}
-      values={getSparkValues(metric)}
-      color={getMetricAppearance(metric.key).color}
-      formatValue={(value) => formatMetricValue(value, metric.unit)}
-      height={SPARKLINE_HEIGHT}
-    />
+    <View style={styles.sparkline}>
+      {sampleCount < 2 && <View style={[StyleSheet.absoluteFill, styles.dashedFrame]} />}
+      {sampleCount > 0 && (
+        <Sparkline
+          label={metric.label}
+          values={getSparkValues(metric)}
+          color={getMetricAppearance(metric.key).color}
+          formatValue={(value) => formatMetricValue(value, metric.unit)}
+          height={SPARKLINE_HEIGHT}
+        />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  valueRow: { minHeight: 30, rowGap: 0, columnGap: 6 },
-  emptyFrame: {
-    height: SPARKLINE_HEIGHT,
+  valueRow: { minHeight: 30, alignContent: 'center', rowGap: 0, columnGap: 6 },
+  sparkline: { height: SPARKLINE_HEIGHT },
+  dashedFrame: {
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.border,

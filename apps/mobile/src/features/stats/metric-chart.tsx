@@ -6,7 +6,7 @@ import { ChartCard } from '@/components/charts/chart-card';
 import type { Option } from '@/components/option';
 
 import { getMetricAppearance } from './metric-appearance';
-import { formatAxisValue, formatFigureValue, formatStepTime } from './metric-format';
+import { formatAxisValue, formatReadoutValue, formatStepTime } from './metric-format';
 import { getChartSeries, type ChartRange } from './metric-series';
 
 const RECENT_RANGES: Option<ChartRange>[] = [
@@ -30,7 +30,7 @@ export function MetricChart({ detail }: { detail: MetricDetail }) {
         value: range,
         onChange: setRange,
       }}
-      formatValue={(value) => formatFigureValue(value, detail.unit)}
+      formatValue={(value) => formatReadoutValue(value, detail.unit)}
       formatAxisValue={(value) => formatAxisValue(value, detail.unit)}
       formatTime={(time) => formatStepTime(time, step)}
       formatAxisTime={step === 'quarter' ? (time) => format(time, 'QQQ ’yy') : undefined}

@@ -38,7 +38,7 @@ export function formatMetricValue(value: number, unit: MetricUnit): string {
     case 'percent':
       return `${value.toFixed(1)}%`;
     case 'minutes':
-      return `${value.toFixed(1)} min`;
+      return `${formatInteger(value)} min`;
     case 'index':
       return value.toFixed(1);
     case 'usd':
@@ -59,6 +59,21 @@ export function formatAxisValue(value: number, unit: MetricUnit): string {
     case 'index':
     case 'usd_per_robux':
       return String(Number(value.toFixed(4)));
+    default:
+      return formatMetricValue(value, unit);
+  }
+}
+
+/** Formats the value under the finger, with more digits than a card has room for. */
+export function formatReadoutValue(value: number, unit: MetricUnit): string {
+  switch (unit) {
+    case 'minutes':
+      return `${value.toFixed(1)} min`;
+    case 'players':
+    case 'visits':
+    case 'copies':
+    case 'items':
+      return formatInteger(value);
     default:
       return formatMetricValue(value, unit);
   }

@@ -1,20 +1,16 @@
 """The hourly stock metric and the three daily sales metrics of the tracked limiteds."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlmodel import Session, and_, col, func, select
 
-from lobbylark.catalog.models import CatalogItem, ItemKind
+from lobbylark.catalog.models import CatalogItem, CatalogSaleDay, ItemKind
+from lobbylark.games.history import TREND_PERIOD
 from lobbylark.metrics.aggregation import ContributionQuery
 from lobbylark.metrics.definitions import MetricKey
+from lobbylark.metrics.models import MetricState
 from lobbylark.metrics.price_index import PRICE_RATIO_CONTRIBUTIONS, select_basket_if_too_small
-from lobbylark.metrics.steps import (
-    HISTORY_DAY_COUNT,
-    HOURLY_COMPARISON_AGE,
-    Step,
-    add_steps,
-    truncate_to_step,
-)
+from lobbylark.metrics.steps import HISTORY_DAY_COUNT, Step, add_steps, truncate_to_step
 from lobbylark.metrics.storage import store_measured_metric
 
 IS_TRACKED_LIMITED = and_(CatalogItem.is_limited, col(CatalogItem.search_rank).is_not(None))
@@ -79,7 +75,7 @@ def update_stock_metric(*, session: Session, lookback: timedelta = timedelta(0))
     since = latest - lookback
     series_by_key = STOCK_CONTRIBUTIONS.compute_series(session=session, since=since, latest=latest)
     changes = STOCK_CONTRIBUTIONS.compute_changes(
-        session=session, previous=latest - HOURLY_COMPARISON_AGE, latest=latest
+        session=session, previous=latest - TREND_PERIOD, latest=latest
     )
     store_measured_metric(
         session=session,
@@ -105,7 +101,7 @@ def update_sales_metrics(*, session: Session) -> None:
     ).one()
     if oldest_fetched_at is None or has_unfetched_item:
         return
-    latest = add_steps(truncate_to_step(oldest_fetched_at, Step.DAY), Step.DAY, -1)
+    latest = _find_last_complete_day(session=session, oldest_fetched_at=oldest_fetched_at)
     since = add_steps(latest, Step.DAY, 1 - HISTORY_DAY_COUNT)
     select_basket_if_too_small(session=session, latest=latest)
     for query, keys in DAILY_QUERIES:
@@ -124,3 +120,25 @@ def update_sales_metrics(*, session: Session) -> None:
                 change_pct=changes.get(key),
                 updated_at=oldest_fetched_at,
             )
+
+
+def _find_last_complete_day(*, session: Session, oldest_fetched_at: datetime) -> datetime:
+    """Roblox adds a day's sales some hours after midnight, so a fetch can precede them.
+
+    If even the oldest fetch returned sales for its previous day, every later fetch did too.
+    """
+    previous_day = add_steps(truncate_to_step(oldest_fetched_at, Step.DAY), Step.DAY, -1)
+    state = session.get(MetricState, MetricKey.TRADING_VOLUME)
+    is_already_published = state is not None and state.started_at >= previous_day
+    sale_count = session.exec(
+        select(func.count())
+        .select_from(CatalogSaleDay)
+        .join(CatalogItem)
+        .where(
+            CatalogItem.sales_fetched_at == oldest_fetched_at,
+            CatalogSaleDay.sale_date == previous_day.date(),
+        )
+    ).one()
+    if is_already_published or sale_count > 0:
+        return previous_day
+    return add_steps(previous_day, Step.DAY, -1)

@@ -4,15 +4,16 @@ from datetime import datetime, timedelta
 
 from sqlmodel import Session, col, func, select
 
+from lobbylark.games.history import TREND_PERIOD, TREND_TOLERANCE
+from lobbylark.games.insights import MAX_SAMPLE_GAP, MIN_OBSERVED_DURATION
 from lobbylark.games.models import Game, GameSample
 from lobbylark.metrics.aggregation import ContributionQuery
 from lobbylark.metrics.definitions import TOP_GAME_COUNT, MetricKey
-from lobbylark.metrics.steps import HOURLY_COMPARISON_AGE, Step, truncate_to_step
+from lobbylark.metrics.steps import Step, truncate_to_step
 from lobbylark.metrics.storage import store_measured_metric
 
-COMPARISON_TOLERANCE = timedelta(hours=1)
-MAX_GAP_HOURS = 12
-MIN_SESSION_HOURS = 6
+MAX_GAP_SECONDS = int(MAX_SAMPLE_GAP.total_seconds())
+MIN_SESSION_SECONDS = int(MIN_OBSERVED_DURATION.total_seconds())
 MIN_HOURS_PLAYED_COVERAGE = 18
 MIN_VISIT_RATE_MINUTES = 30
 
@@ -31,7 +32,7 @@ HOURLY_CONTRIBUTIONS = ContributionQuery(
         SELECT universe_id, started_at, sampled_at, playing, visits, up_votes, down_votes
         FROM game_hourly_rollup
         WHERE is_ranked AND started_at < :latest
-            AND started_at >= :since - interval '{24 + MAX_GAP_HOURS} hours'
+            AND started_at >= :since - interval '24 hours {MAX_GAP_SECONDS} seconds'
         -- The latest hour comes from `game`, where a failed batch keeps its last counters.
         UNION ALL
         SELECT universe_id, :latest, fetched_at, playing, visits, up_votes, down_votes
@@ -56,7 +57,7 @@ HOURLY_CONTRIBUTIONS = ContributionQuery(
             sum(playing) OVER last_day AS day_playing_sum,
             count(*) OVER last_day AS day_hour_count
         FROM reading_interval,
-            LATERAL (SELECT new_visits > 0 AND seconds <= {MAX_GAP_HOURS} * 3600 AS is_usable) AS _
+            LATERAL (SELECT new_visits >= 0 AND seconds <= {MAX_GAP_SECONDS} AS is_usable) AS _
         WINDOW by_game AS (PARTITION BY universe_id ORDER BY started_at),
             recent AS (by_game ROWS 1 PRECEDING),
             last_day AS (by_game RANGE interval '23 hours' PRECEDING)
@@ -77,7 +78,7 @@ HOURLY_CONTRIBUTIONS = ContributionQuery(
             CASE WHEN recent_seconds >= {MIN_VISIT_RATE_MINUTES} * 60
                 THEN recent_visits::float * 3600 / recent_seconds END, NULL),
         ('{MetricKey.AVERAGE_SESSION_MINUTES}',
-            CASE WHEN day_seconds >= {MIN_SESSION_HOURS} * 3600
+            CASE WHEN day_seconds >= {MIN_SESSION_SECONDS} AND day_visits > 0
                 THEN day_player_seconds::float / 60 END, day_visits),
         ('{MetricKey.HOURS_PLAYED}',
             CASE WHEN day_hour_count >= {MIN_HOURS_PLAYED_COVERAGE}
@@ -133,10 +134,10 @@ def _compute_changes(
     *, session: Session, latest: datetime, fetched_at: datetime
 ) -> dict[str, float | None]:
     hourly_changes = HOURLY_CONTRIBUTIONS.compute_changes(
-        session=session, previous=latest - HOURLY_COMPARISON_AGE, latest=latest
+        session=session, previous=latest - TREND_PERIOD, latest=latest
     )
     previous_sampled_at = _find_nearest_sample_time(
-        session=session, target_time=fetched_at - HOURLY_COMPARISON_AGE
+        session=session, target_time=fetched_at - TREND_PERIOD
     )
     sample_changes = (
         SAMPLE_CONTRIBUTIONS.compute_changes(
@@ -154,7 +155,7 @@ def _find_nearest_sample_time(*, session: Session, target_time: datetime) -> dat
         .where(
             GameSample.is_ranked,
             col(GameSample.sampled_at).between(
-                target_time - COMPARISON_TOLERANCE, target_time + COMPARISON_TOLERANCE
+                target_time - TREND_TOLERANCE, target_time + TREND_TOLERANCE
             ),
         )
         .distinct()

@@ -51,6 +51,7 @@ def update_published_metrics(
 
 def _store_creator_payouts(*, session: Session, fees: list[QuarterlyFigure], now: datetime) -> None:
     latest_fee = fees[-1]
+    checked_date = latest_fee.checked_date
     _store_published_metric(
         session=session,
         key=MetricKey.CREATOR_PAYOUTS,
@@ -62,8 +63,8 @@ def _store_creator_payouts(*, session: Session, fees: list[QuarterlyFigure], now
             if (fee := find_latest_figure(fees, day_start.date()))
         },
         latest=latest_fee.started_at,
-        source=latest_fee.source,
-        updated_at=datetime.combine(latest_fee.checked_date, time(), UTC),
+        source=f"{latest_fee.source}, read {checked_date:%B} {checked_date.day}, {checked_date:%Y}",
+        updated_at=datetime.combine(checked_date, time(), UTC),
     )
 
 

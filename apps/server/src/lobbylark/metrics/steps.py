@@ -8,7 +8,6 @@ MONTHS_PER_YEAR = 12
 
 SPARK_POINT_COUNT = 24
 HISTORY_DAY_COUNT = 30
-HOURLY_COMPARISON_AGE = timedelta(hours=24)
 
 
 class Step(StrEnum):

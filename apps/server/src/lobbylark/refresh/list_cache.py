@@ -58,8 +58,9 @@ class ListCache:
             await asyncio.shield(self._get_first_build(cached_list))
         return self._entries[cached_list].body
 
-    async def rebuild_outdated_lists(self, versions: DataVersions) -> None:
-        """A list whose build fails keeps its last body, and is retried on the next call."""
+    async def rebuild_outdated_lists(self, versions: DataVersions) -> set[DataTopic]:
+        """Return the topics with a failed build. Such a list keeps its last body."""
+        failed_topics = set()
         for cached_list, entry in list(self._entries.items()):
             if entry.version == versions[cached_list.topic]:
                 continue
@@ -67,6 +68,8 @@ class ListCache:
                 await self._build(cached_list)
             except Exception:
                 logger.exception("Failed to rebuild a list of topic=%s", cached_list.topic)
+                failed_topics.add(cached_list.topic)
+        return failed_topics
 
     def _get_first_build(self, cached_list: CachedList) -> asyncio.Task[None]:
         """Concurrent requests share one build, and its failure."""

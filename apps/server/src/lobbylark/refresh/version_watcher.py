@@ -26,11 +26,13 @@ class VersionWatcher:
     async def poll_versions(self) -> None:
         """Rebuild the lists before waking subscribers, so that a refetch gets the new data."""
         try:
-            versions = await asyncio.to_thread(self._read_versions)
+            stored_versions = await asyncio.to_thread(self._read_versions)
         except SQLAlchemyError as error:
             logger.warning("Failed to read the data versions: %s", type(error).__name__)
             return
-        await self._list_cache.rebuild_outdated_lists(versions)
+        failed_topics = await self._list_cache.rebuild_outdated_lists(stored_versions)
+        # A topic whose rebuild failed is retried, and announced, by a later poll.
+        versions = {**stored_versions, **{topic: self._versions[topic] for topic in failed_topics}}
         if versions != self._versions:
             self._versions = versions
             self._changed.set()
