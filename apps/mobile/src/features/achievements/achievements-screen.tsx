@@ -31,14 +31,17 @@ const CATEGORY_OPTIONS: Option<CategoryFilter>[] = [
 
 function AchievementsHeader() {
   const summary = useAchievementSummary();
+  const isLargeText = useIsLargeText();
+  const levelChip = summary && <Chip variant="glass" label={`Level ${summary.level}`} />;
 
   return (
     <Header
       hasBackButton
       title="Achievements"
       subtitle={summary && `${summary.unlockedCount} of ${summary.totalCount} unlocked`}
-      actions={summary && <Chip variant="glass" label={`Level ${summary.level}`} />}
+      actions={!isLargeText && levelChip}
     >
+      {isLargeText && <Row>{levelChip}</Row>}
       {summary && <XpBar summary={summary} />}
     </Header>
   );

@@ -14,7 +14,7 @@ import { TaskCard, type TaskStatus } from './task-card';
 import { getTaskProgress, TASKS_BY_MISSION_ID } from './tasks';
 
 const ACTION_LABELS: Record<MissionId, string> = {
-  checkin: 'Check in',
+  checkin: 'Claim',
   offer: 'View',
   invite: 'Invite',
   scout: 'Scout',

@@ -8,7 +8,9 @@ import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonCard, SkeletonRows } from '@/components/skeleton';
+import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useOperatorConfig } from '@/features/config/use-operator-config';
 import { useGameList } from '@/features/games/game-queries';
 import { openGame } from '@/features/games/open-game';
@@ -41,6 +43,8 @@ const ROUTES_BY_MISSION_ID = {
 function MissionsHeader() {
   const now = useNow();
   const wallet = useWallet();
+  const isLargeText = useIsLargeText();
+  const coinChip = wallet && <CoinChip coins={wallet.coins} />;
 
   return (
     <Header
@@ -49,7 +53,7 @@ function MissionsHeader() {
       subtitle={`New missions in ${formatTimeUntilReset(now)}`}
       actions={
         <>
-          {wallet && <CoinChip coins={wallet.coins} />}
+          {!isLargeText && coinChip}
           <IconButton
             icon={Trophy}
             label="Achievements"
@@ -57,7 +61,9 @@ function MissionsHeader() {
           />
         </>
       }
-    />
+    >
+      {isLargeText && <Row>{coinChip}</Row>}
+    </Header>
   );
 }
 

@@ -38,8 +38,8 @@ export function OfferCard({ offer, records }: { offer: ListedOffer; records: Day
       status={status}
       // Leaves Offers, so that a tab opens in the existing tab bar, not in a second one.
       action={{ label: 'Go', onPress: () => router.dismissTo(route) }}
-      details={<Text variant="caption">{offer.description}</Text>}
     >
+      <Text variant="caption">{offer.description}</Text>
       <Row>
         <Column isFlexible>
           <ProgressBar

@@ -17,10 +17,10 @@ export function ReminderPrompt() {
     <Banner
       icon={Bell}
       color={colors.secondary}
-      title="Protect your streak"
-      message="Get an evening reminder if you haven’t checked in."
+      title="Daily reminder"
+      message="Keep your streak going"
       trailing={
-        <Button label="Remind me" tone="secondary" size="small" onPress={requestPermission} />
+        <Button label="Turn on" tone="secondary" size="small" onPress={requestPermission} />
       }
     />
   );

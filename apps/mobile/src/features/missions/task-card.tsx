@@ -22,7 +22,7 @@ interface TaskCardProps {
   /** Shown while the task is open. */
   action: { label: string; onPress: () => void };
   /** Content under the title. */
-  details: ReactNode;
+  details?: ReactNode;
   /** Content across the bottom of the card. */
   children?: ReactNode;
 }
