@@ -27,6 +27,8 @@ export class Phone {
   async launch(path = '/'): Promise<void> {
     await this.page.goto(path);
     await this.page.waitForFunction(() => 'preview' in globalThis);
+    // The first read resolves once the browser has loaded SQLite and migrated the database.
+    await this.page.evaluate(() => preview.services.database.read(() => Promise.resolve()));
   }
 
   /** Restarts without a connection. The browser itself goes offline once it has the bundle. */

@@ -24,7 +24,7 @@ export type RecordInput<Table extends RecordTable> = Omit<Table['$inferSelect'],
 export interface RecordType<Table extends RecordTable = RecordTable> {
   table: Table;
   /** Validates one imported record. */
-  schema: z.ZodType<Table['$inferSelect']>;
+  schema: z.ZodObject;
   /** What users call these records, in the import preview. */
   label: string;
   /** In a merge, the higher priority wins before `modifiedAt` is compared. A tombstone has 0. */

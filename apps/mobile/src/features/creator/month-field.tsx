@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/button';
 import { Dialog } from '@/components/dialog';
-import { FilterChips } from '@/components/filter-chips';
 import { FieldFrame, type FieldProps } from '@/components/forms/field-frame';
 import { PickerButton } from '@/components/forms/picker-button';
 import { Icon } from '@/components/icon';
@@ -27,7 +27,6 @@ interface MonthDialogProps {
 function MonthDialog({ value, onChange, onClose }: MonthDialogProps) {
   const currentMonth = getMonth(useToday());
   const [year, setYear] = useState(Number(formatMonth(value, 'yyyy')));
-  const months = listMonths(`${year}-12`, 12).filter((month) => month <= currentMonth);
 
   return (
     <Dialog
@@ -55,16 +54,23 @@ function MonthDialog({ value, onChange, onClose }: MonthDialogProps) {
           )}
         </View>
       </Row>
-      <FilterChips
-        isWrapping
-        label="Month"
-        options={months.map((month) => ({ value: month, label: formatMonth(month, 'MMM') }))}
-        value={value}
-        onChange={(month) => {
-          onChange(month);
-          onClose();
-        }}
-      />
+      <Row isWrapping>
+        {listMonths(`${year}-12`, 12).map((month) => (
+          <View key={month} style={styles.monthCell}>
+            <Button
+              label={formatMonth(month, 'MMM')}
+              aria-label={formatMonth(month)}
+              size="small"
+              tone={month === value ? 'warning' : 'neutral'}
+              isDisabled={month > currentMonth}
+              onPress={() => {
+                onChange(month);
+                onClose();
+              }}
+            />
+          </View>
+        ))}
+      </Row>
     </Dialog>
   );
 }
@@ -98,5 +104,6 @@ export function MonthField<Input extends FieldValues, Output>({
 }
 
 const styles = StyleSheet.create({
+  monthCell: { flexBasis: '30%', flexGrow: 1 },
   buttonSlot: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -9,7 +9,7 @@ export function NoEarningsState() {
       icon={twoCoins}
       color={colors.success}
       title="Add your first earnings"
-      message="Type in what your games and items earned each month, and watch the way to cash-out."
+      message="Type in what your games and items earned each month, and watch the bar fill up."
     />
   );
 }

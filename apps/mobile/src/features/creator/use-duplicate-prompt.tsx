@@ -41,15 +41,17 @@ export function useDuplicatePrompt() {
   const [prompt, setPrompt] = useState<Prompt | null>(null);
 
   /** Resolves to the entry to save, or to null if the user cancels. */
-  async function resolveDuplicate(
+  function resolveDuplicate(
     stored: EarningEntry,
     typed: EarningEntry,
   ): Promise<EarningEntry | null> {
-    const entry = await new Promise<EarningEntry | null>((answer) =>
-      setPrompt({ stored, typed, answer }),
-    );
-    setPrompt(null);
-    return entry;
+    return new Promise((resolve) => {
+      function answer(entry: EarningEntry | null): void {
+        setPrompt(null);
+        resolve(entry);
+      }
+      setPrompt({ stored, typed, answer });
+    });
   }
 
   return { resolveDuplicate, duplicateDialog: prompt && <DuplicateDialog {...prompt} /> };
