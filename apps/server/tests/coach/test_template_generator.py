@@ -4,7 +4,11 @@ import pytest
 
 from lobbylark.coach import phrases
 from lobbylark.coach.game_facts import GameFact
-from lobbylark.coach.game_styles import STYLE_BY_GENRE, STYLE_BY_ROBLOX_GENRE
+from lobbylark.coach.game_styles import (
+    PREDICATE_ALTERNATIVES,
+    STYLE_BY_GENRE,
+    STYLE_BY_ROBLOX_GENRE,
+)
 from lobbylark.coach.model_output import find_output_violation
 from lobbylark.coach.schemas import MAX_PICK_COUNT, Dimension
 from lobbylark.coach.template_generator import TemplateReasonGenerator
@@ -19,7 +23,6 @@ OPENING_GROUPS = [
     phrases.ALL_ROUNDER_OPENINGS,
 ]
 SENTENCE_GROUPS = [*phrases.FACT_SENTENCES.values(), phrases.TIP_SENTENCES]
-TYCOON_CLAUSE = "this tycoon grows with every upgrade"
 
 
 def build_tycoon(**overrides):
@@ -34,18 +37,21 @@ def generate_texts(games, **arguments):
 @pytest.mark.parametrize(
     ("scores", "expected_openings", "trait"),
     [
-        ({"grinding": 80}, phrases.STRONGEST_DIMENSION_OPENINGS[Dimension.GRINDING], None),
-        ({"creative": 80, "trading": 70}, phrases.SECOND_DIMENSION_OPENINGS, "trading"),
-        ({"creative": 80}, phrases.CONTRAST_OPENINGS, "creative"),
+        ({"social": 80}, phrases.STRONGEST_DIMENSION_OPENINGS[Dimension.SOCIAL], None),
+        ({"grinding": 80, "trading": 70}, phrases.SECOND_DIMENSION_OPENINGS, "trading"),
+        ({"grinding": 80}, phrases.CONTRAST_OPENINGS, "grinding"),
         ({"grinding": 10}, phrases.ALL_ROUNDER_OPENINGS, None),
     ],
     ids=["strongest_dimension", "second_dimension", "no_strong_dimension", "all_rounder"],
 )
 def test_opening_states_how_the_game_suits_the_player(scores, expected_openings, trait):
-    [text] = generate_texts([build_tycoon()], scores=build_scores(**scores))
+    pet_game = build_game(roblox_subgenre="Pet Care")
+    clause = "this pet game gives you pets to raise"
+
+    [text] = generate_texts([pet_game], scores=build_scores(**scores))
 
     assert text.startswith(
-        tuple(opening.format(game=TYCOON_CLAUSE, trait=trait) for opening in expected_openings)
+        tuple(opening.format(game=clause, trait=trait) for opening in expected_openings)
     )
 
 
@@ -85,11 +91,16 @@ def test_every_group_has_a_phrase_for_each_pick():
 
 def test_every_possible_reason_passes_the_model_output_checks():
     styles = [*STYLE_BY_GENRE.values(), *STYLE_BY_ROBLOX_GENRE.values()]
+    clauses = [
+        f"this {style.noun} {predicate}"
+        for style in styles
+        for predicate in (style.predicate, *PREDICATE_ALTERNATIVES.get(style, ()))
+    ]
     all_sentences = list(chain(*SENTENCE_GROUPS))
-    # Sentences are independent, so each is paired with the longest of the other kind.
+    # Only the length rule spans both sentences, so each opening is paired with the longest.
     openings = [
-        opening.format(game=f"this {style.noun} {style.predicate}", trait="grinding")
-        for opening, style in product(chain(*OPENING_GROUPS), styles)
+        opening.format(game=clause, trait="grinding")
+        for opening, clause in product(chain(*OPENING_GROUPS), clauses)
     ]
     texts = [f"{opening} {max(all_sentences, key=len)}" for opening in openings] + all_sentences
 

@@ -1,4 +1,4 @@
-import { completeQuiz, RANKED_GAMES, servePicks } from '@test/factories/coach';
+import { completeQuiz, servePicks } from '@test/factories/coach';
 import { buildAlert } from '@test/factories/items';
 import { renderApp } from '@test/render';
 import { createTestServices, type TestServices } from '@test/services';
@@ -27,7 +27,7 @@ function findPicks() {
 
 async function openCoachWithSavedPicks() {
   await completeQuiz(services);
-  await requestPicks(services, { games: RANKED_GAMES.games, isRegeneration: false });
+  await requestPicks(services, { isRegeneration: false });
   renderApp('/coach', services);
   await findPicks();
 }

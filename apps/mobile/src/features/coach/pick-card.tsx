@@ -14,7 +14,7 @@ import { colors, genreGradients, spacing } from '@/theme/tokens';
 
 import type { GamePick } from './advice-queries';
 
-const TOKEN_SIZE = 52;
+export const TOKEN_SIZE = 52;
 
 export function PickCard({ pick, width }: { pick: GamePick; width: number }) {
   const { universeId, name, genre, playing, reason, isModelGenerated } = pick;

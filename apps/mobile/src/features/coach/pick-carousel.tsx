@@ -1,16 +1,16 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { Card } from '@/components/card';
 import { Skeleton, SkeletonBlock } from '@/components/skeleton';
 import { Row } from '@/components/stack';
 import { radii, spacing } from '@/theme/tokens';
 
 import type { GamePick } from './advice-queries';
-import { PickCard } from './pick-card';
+import { PickCard, TOKEN_SIZE } from './pick-card';
 
 /** Less than the screen, so that the next card shows at the edge. */
 const CARD_WIDTH_RATIO = 0.78;
 const MAX_CARD_WIDTH = 340;
-const TYPICAL_CARD_HEIGHT = 190;
 
 function useCardWidth(): number {
   return Math.min(Math.round(useWindowDimensions().width * CARD_WIDTH_RATIO), MAX_CARD_WIDTH);
@@ -36,15 +36,24 @@ export function PickCarousel({ picks }: { picks: readonly GamePick[] }) {
 }
 
 export function PickCarouselSkeleton() {
-  const block = (
-    <SkeletonBlock width={useCardWidth()} height={TYPICAL_CARD_HEIGHT} radius={radii.lg} />
+  const card = (
+    <Card style={{ width: useCardWidth() }}>
+      <Row gap="md">
+        <SkeletonBlock width={TOKEN_SIZE} height={TOKEN_SIZE} radius={radii.pill} />
+        <SkeletonBlock width="55%" height={18} />
+      </Row>
+      <SkeletonBlock />
+      <SkeletonBlock />
+      <SkeletonBlock width="70%" />
+      <SkeletonBlock width="50%" height={26} />
+    </Card>
   );
 
   return (
     <Skeleton label="Loading today’s picks">
       <Row gap="md" style={[styles.carousel, styles.content, styles.clipped]}>
-        {block}
-        {block}
+        {card}
+        {card}
       </Row>
     </Skeleton>
   );

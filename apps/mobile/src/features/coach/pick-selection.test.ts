@@ -31,6 +31,12 @@ test('a Creative profile gets no grinding genre', () => {
   expect(new Set(picks.map((game) => game.genre))).toEqual(new Set(['Adventure', 'Other']));
 });
 
+test('a close second dimension gets one of the picks', () => {
+  const picks = pickGames({ scores: { ...ZERO_SCORES, grinding: 82, creative: 74 } });
+
+  expect(picks.map((game) => game.genre)).toContain('Adventure');
+});
+
 test('a Social profile prefers a party game to a higher-ranked shooter', () => {
   const ids = pickIds(
     [

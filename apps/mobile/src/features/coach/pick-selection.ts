@@ -3,7 +3,7 @@ import type { DnaScores, GameSummary } from '@/api/generated/types.gen';
 
 import { DIMENSION_BY_GENRE, DIMENSIONS, type Dimension } from './scores';
 
-export const PICK_COUNT = 3;
+const PICK_COUNT = 3;
 /** Restricted games are rated 18. */
 const MIN_EXCLUDED_AGE_RATING = 16;
 
@@ -15,6 +15,8 @@ const MAX_TREND_PCT = 50;
 const RECENT_PICK_PENALTY = 0.2;
 /** Indexed by the number of picks that already have the game's genre. */
 const GENRE_REPEAT_PENALTIES = [0, 0.3, 1];
+/** Small, so that it brings in a close second dimension and not a weak one. */
+const DIMENSION_REPEAT_PENALTY = 0.05;
 /** For the rest of "Other", which counts toward Creative but includes shooters. */
 const PARTIAL_AFFINITY = 0.3;
 
@@ -64,6 +66,16 @@ function isEligible(game: GameSummary, { shownTodayIds }: PickInput): boolean {
   return (game.minimumAge ?? 0) < MIN_EXCLUDED_AGE_RATING && !shownTodayIds.has(game.universeId);
 }
 
+function calculateVarietyPenalty({ genre }: GameSummary, picks: readonly GameSummary[]): number {
+  const sameGenreCount = picks.filter((pick) => pick.genre === genre).length;
+  const sameDimensionCount = picks.filter(
+    (pick) => DIMENSION_BY_GENRE[pick.genre] === DIMENSION_BY_GENRE[genre],
+  ).length;
+  return (
+    (GENRE_REPEAT_PENALTIES[sameGenreCount] ?? 0) + sameDimensionCount * DIMENSION_REPEAT_PENALTY
+  );
+}
+
 /** Returns `PICK_COUNT` games, best first, or fewer if fewer are eligible. */
 export function selectPicks(input: PickInput): GameSummary[] {
   let candidates = input.games
@@ -71,17 +83,12 @@ export function selectPicks(input: PickInput): GameSummary[] {
     .filter(({ game }) => isEligible(game, input));
   const picks: GameSummary[] = [];
 
-  function applyGenrePenalty({ game, score }: (typeof candidates)[number]): number {
-    const repeatCount = picks.filter((pick) => pick.genre === game.genre).length;
-    return score - (GENRE_REPEAT_PENALTIES[repeatCount] ?? 0);
-  }
-
   while (picks.length < PICK_COUNT && candidates.length > 0) {
-    const best = candidates.reduce((leader, candidate) =>
-      applyGenrePenalty(candidate) > applyGenrePenalty(leader) ? candidate : leader,
-    );
+    const best = candidates
+      .map(({ game, score }) => ({ game, score: score - calculateVarietyPenalty(game, picks) }))
+      .reduce((leader, candidate) => (candidate.score > leader.score ? candidate : leader));
     picks.push(best.game);
-    candidates = candidates.filter((candidate) => candidate !== best);
+    candidates = candidates.filter(({ game }) => game !== best.game);
   }
   return picks;
 }

@@ -1,4 +1,5 @@
-import { completeQuiz, listPicksRequests, RANKED_GAMES, servePicks } from '@test/factories/coach';
+import { completeQuiz, listPicksRequests, servePicks } from '@test/factories/coach';
+import { buildGameList } from '@test/factories/games';
 import { createTestServices, type TestServices } from '@test/services';
 
 import { activityTable } from '@/db/schema/activity';
@@ -15,8 +16,8 @@ beforeEach(async () => {
   await completeQuiz(services);
 });
 
-function sendRequest({ isRegeneration = false, games = RANKED_GAMES.games } = {}) {
-  return requestPicks(services, { games, isRegeneration });
+function sendRequest({ isRegeneration = false } = {}) {
+  return requestPicks(services, { isRegeneration });
 }
 
 function readHistory() {
@@ -91,7 +92,9 @@ test('nothing is saved if the data is deleted during the request', async () => {
 });
 
 test('an empty ranking has its own message', async () => {
-  const message = await sendRequest({ games: [] }).catch(getPicksErrorMessage);
+  services.server.respond('GET /games', buildGameList([]));
+
+  const message = await sendRequest().catch(getPicksErrorMessage);
 
   expect(message).toMatch(/no new games to pick from/);
 });

@@ -1,6 +1,6 @@
 // Selects games, asks the server for their reasons, and saves the result.
 import { getErrorMessage } from '@/api/errors';
-import { createPicks } from '@/api/generated/sdk.gen';
+import { createPicks, listGames } from '@/api/generated/sdk.gen';
 import type { GameSummary, PicksResponse } from '@/api/generated/types.gen';
 import { requestAsInstall } from '@/features/install/install-token';
 import { formatLocalDate } from '@/lib/dates';
@@ -21,7 +21,6 @@ type PicksServices = Pick<Services, 'api' | 'clock' | 'database' | 'secureStore'
 const MESSAGES_BY_CODE = {
   regeneration_limit_reached: 'You’ve had all of today’s picks. Fresh ones arrive tomorrow.',
   local_date_out_of_range: 'Your phone’s date looks wrong. Fix it, then try again.',
-  pick_not_found: 'The rankings just changed. Refresh Radar, then try again.',
 };
 
 class NoEligibleGameError extends Error {
@@ -51,15 +50,17 @@ function buildPick(game: GameSummary, { reasons }: PicksResponse): GamePick {
 /** Saves the day's first picks, or with `isRegeneration` three more. Needs a completed quiz. */
 export async function requestPicks(
   services: PicksServices,
-  { games, isRegeneration }: { games: readonly GameSummary[]; isRegeneration: boolean },
+  { isRegeneration }: { isRegeneration: boolean },
 ): Promise<void> {
-  const { clock, database } = services;
+  const { api, clock, database } = services;
   const date = formatLocalDate(clock.getNow());
   const profile = await database.read((orm) => readProfile(orm, date));
   const history = await database.read(readPicksAdvice);
   const todaysHistory = history.filter((advice) => advice.date === date);
   if (!profile || (todaysHistory.length > 0 && !isRegeneration)) return;
 
+  // Not the cached list, which at launch is as old as the previous visit.
+  const { games } = (await listGames({ client: api })).data;
   const { scores } = profile;
   const shownTodayIds = collectGameIds(todaysHistory);
   const picked = selectPicks({ games, scores, shownTodayIds, recentIds: collectGameIds(history) });

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import Bird from 'lucide-react-native/icons/bird';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -6,7 +7,9 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
 import { Row } from '@/components/stack';
+import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { colors, radii, spacing } from '@/theme/tokens';
 
@@ -28,6 +31,13 @@ export function ProfileCard({ profile, chartRef }: ProfileCardProps) {
     <Card style={styles.card}>
       <View ref={chartRef} collapsable={false} style={styles.chart}>
         <RadarChart profile={profile} />
+        {/* Names the app in the shared image. */}
+        <Row aria-hidden gap="xs" style={styles.wordmark}>
+          <Icon icon={Bird} size={14} color={colors.textMuted} />
+          <Text variant="small" allowFontScaling={false}>
+            Lobbylark
+          </Text>
+        </Row>
       </View>
       <Row isSpaceBetween isWrapping style={styles.actions}>
         <TextButton
@@ -54,6 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
+  wordmark: { position: 'absolute', top: spacing.md, left: spacing.md },
   actions: {
     rowGap: 0,
     paddingHorizontal: spacing.md,

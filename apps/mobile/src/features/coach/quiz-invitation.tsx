@@ -16,7 +16,7 @@ export function QuizInvitation() {
     <EmptyState
       icon={owl}
       title="What kind of player are you?"
-      message={`Answer ${QUESTION_COUNT} quick questions to see your play style and get three games picked for you every day.`}
+      message={`Answer ${QUESTION_COUNT} quick questions to see your play style and get three game picks a day.`}
       action={{ label: 'Start the quiz', onPress: () => router.push('/quiz') }}
     >
       <Row isWrapping gap="xs" style={styles.dimensions}>

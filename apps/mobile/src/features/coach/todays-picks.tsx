@@ -25,8 +25,15 @@ const FAILURE_TITLE = 'Couldn’t get new picks';
 /** Stands in for picks until the first ones are saved. */
 function PicksPlaceholder() {
   const request = useFirstPicksRequest();
+  const history = usePicksAdvice();
   const isOnline = useIsOnline();
 
+  if (history.isPending) return <PickCarouselSkeleton />;
+  if (history.isError) {
+    return (
+      <ErrorState message="Your saved picks didn’t open." onRetry={() => void history.refetch()} />
+    );
+  }
   if (!isOnline) return <QueryError query={request} />;
   if (!request.isError) return <PickCarouselSkeleton />;
   return (

@@ -33,7 +33,7 @@ export function NextReportCard() {
         <Text variant="bodyStrong">
           {minutes === 0 ? NO_SESSIONS_TITLE : `${formatMinutes(minutes)} logged so far`}
         </Text>
-        <Text variant="caption">{`Next report: ${format(getReportTime(week), 'EEE, MMM d, h a')}`}</Text>
+        <Text variant="caption">{`Next: ${format(getReportTime(week), 'EEE, MMM d, h a')}`}</Text>
       </Column>
       <Button
         label="Log"

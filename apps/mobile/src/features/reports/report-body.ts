@@ -64,7 +64,7 @@ function selectSuggestion(body: Omit<WeeklyBody, 'suggestion'>, playedGenres: Se
   const unplayedGenre = GENRES.find((genre) => genre !== 'Other' && !playedGenres.has(genre));
   return unplayedGenre
     ? `You didn’t log any ${unplayedGenre} games. Scout a few on Radar and see if one clicks.`
-    : 'A great mix of games. Share your favourite with a friend.';
+    : 'A great mix of games. Share the best one with a friend.';
 }
 
 export function buildReportBody(records: WeekRecords): WeeklyBody {

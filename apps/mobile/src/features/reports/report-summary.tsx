@@ -28,10 +28,9 @@ function TotalCard({ report: { week, body } }: { report: Report }) {
     <GradientCard gradient={gradients.violet}>
       <Row gap="md">
         <Column isFlexible>
-          <Text
-            variant="label"
-            color={colors.white}
-          >{`My Lobbylark week · ${formatWeek(week)}`}</Text>
+          <Text variant="label" color={colors.white}>
+            My Lobbylark week
+          </Text>
           <Text variant="display" color={colors.white}>
             {formatMinutes(sumNumbers(body.minutesByDay))}
           </Text>
@@ -42,6 +41,7 @@ function TotalCard({ report: { week, body } }: { report: Report }) {
         <GlassToken size={56} icon={Bird} />
       </Row>
       <Row isWrapping gap="xs">
+        <Chip variant="glass" label={formatWeek(week)} />
         <Chip variant="glass" label={formatCount(body.sessionCount, 'session')} />
         <Chip variant="glass" label={formatCount(body.gameCount, 'game')} />
       </Row>

@@ -1,15 +1,40 @@
+import histogram from '@iconify-icons/game-icons/histogram';
+
+import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { ListScreen } from '@/components/list-screen';
 import { SectionHeading } from '@/components/section-heading';
+import { Skeleton, SkeletonRows } from '@/components/skeleton';
 
 import { NextReportCard } from './next-report-card';
 import { ReminderPrompt } from './reminder-prompt';
 import { ReportCard } from './report-card';
 import { useReports } from './report-queries';
 
+function ReportsPlaceholder() {
+  const { isPending, isError, refetch } = useReports();
+
+  if (isPending) {
+    return (
+      <Skeleton>
+        <SkeletonRows rowCount={3} />
+      </Skeleton>
+    );
+  }
+  if (isError)
+    return <ErrorState message="Your reports didn’t open." onRetry={() => void refetch()} />;
+  return (
+    <EmptyState
+      icon={histogram}
+      title="No reports yet"
+      message="Each one shows your playtime by day, your top games and a tip from your coach."
+    />
+  );
+}
+
 export function ReportsScreen() {
-  const { data: reports = [], isLoadingError, refetch } = useReports();
+  const reports = useReports().data ?? [];
 
   return (
     <ListScreen
@@ -19,11 +44,7 @@ export function ReportsScreen() {
       data={reports}
       keyExtractor={(report) => report.week}
       renderItem={({ item }) => <ReportCard report={item} />}
-      empty={
-        isLoadingError && (
-          <ErrorState message="Your reports didn’t open." onRetry={() => void refetch()} />
-        )
-      }
+      empty={<ReportsPlaceholder />}
     >
       <NextReportCard />
       <ReminderPrompt />

@@ -32,10 +32,10 @@ function useReportBuilding(upcomingWeek: Week): void {
   const { mutate } = useLocalMutation(buildDueReport);
 
   useEffect(() => {
-    const buildReport = () => mutate(undefined, { onSuccess: announceReport });
-    buildReport();
+    mutate(undefined, { onSuccess: announceReport });
     return database.subscribe((changedTables) => {
-      if (changedTables.has(playSessionTable)) buildReport();
+      // Not announced, since that would replace the session's own toast and its Undo.
+      if (changedTables.has(playSessionTable)) mutate();
     });
   }, [database, mutate, upcomingWeek]);
 }

@@ -47,7 +47,7 @@ STYLE_BY_ROBLOX_GENRE: dict[str | None, GameStyle] = {
     "Animal Sim": GameStyle("roleplay game", "lets you live as an animal", (CREATIVE, SOCIAL)),
     "Roleplay & Avatar Sim": GameStyle("roleplay game", "lets you play a part", (CREATIVE, SOCIAL)),
     "Pet Care": GameStyle("pet game", "gives you pets to raise", (TRADING, SOCIAL, CREATIVE)),
-    "Shopping": GameStyle("avatar game", "has items to browse", (TRADING, CREATIVE)),
+    "Shopping": GameStyle("avatar game", "lets you try on new looks", (TRADING, CREATIVE)),
     "Social": GameStyle("hangout", "is made for meeting up", (SOCIAL,)),
     "Party & Casual": GameStyle("party game", "is easy to jump into together", (SOCIAL,)),
     "Minigame": GameStyle("party game", "is made of quick rounds", (SOCIAL,)),
@@ -76,6 +76,24 @@ STYLE_BY_ROBLOX_GENRE: dict[str | None, GameStyle] = {
     "Escape Room": GameStyle("escape room", "has clues to crack"),
     "Word": GameStyle("word game", "tests your vocabulary"),
     "Strategy": GameStyle("strategy game", "rewards thinking ahead"),
+}
+
+
+# Other wordings of the predicates that the most common picks have.
+PREDICATE_ALTERNATIVES = {
+    STYLE_BY_GENRE[Genre.TYCOON]: (
+        "starts small and builds into an empire",
+        "always has something to expand",
+    ),
+    STYLE_BY_ROBLOX_GENRE["Incremental Simulator"]: (
+        "turns small steps into big progress",
+        "keeps the next goal in sight",
+    ),
+    STYLE_BY_ROBLOX_GENRE["Action RPG"]: (
+        "has tougher battles to train for",
+        "lets you power up as you play",
+    ),
+    STYLE_BY_ROBLOX_GENRE["Life"]: ("lets you decide who to be", "has no script to follow"),
 }
 
 

@@ -1,4 +1,4 @@
-"""The default generator's wording. Each group has at least one phrase for each of three picks."""
+"""The default generator's wording. A group needs three phrases to avoid repeats in a response."""
 
 from lobbylark.coach.game_facts import GameFact
 from lobbylark.coach.schemas import Dimension
@@ -9,13 +9,13 @@ STRONGEST_DIMENSION_OPENINGS = {
         "You like steady progress, and {game}.",
         "You stick with a goal, and {game}.",
         "Made for a grinder like you: {game}.",
-        "Levelling up is your thing, and {game}.",
+        "Getting stronger is your thing, and {game}.",
         "You love a long project, and {game}.",
     ),
     Dimension.TRADING: (
         "You have an eye for value, and {game}.",
         "You like making smart choices, and {game}.",
-        "A match for your trader's brain: {game}.",
+        "A match for the trader in you: {game}.",
         "You enjoy a growing collection, and {game}.",
     ),
     Dimension.SOCIAL: (
@@ -52,7 +52,7 @@ ALL_ROUNDER_OPENINGS = (
     "You enjoy a bit of everything, and {game}.",
     "An easy fit for an all-rounder: {game}.",
     "Your style is wide open, and {game}.",
-    "You are still finding your favourite, and {game}.",
+    "You like to mix things up, and {game}.",
 )
 
 FACT_SENTENCES = {
@@ -74,7 +74,7 @@ FACT_SENTENCES = {
     GameFact.BUSY: (
         "Its servers are busy today.",
         "Plenty of people are playing today.",
-        "You won't be short of company.",
+        "You will find company easily.",
     ),
     GameFact.SMALL_CROWD: (
         "Its crowd is small, so it could be your find.",
@@ -88,8 +88,8 @@ FACT_SENTENCES = {
     ),
     GameFact.LEADING: (
         "It sits near the top of your Radar.",
-        "It is among today's Radar leaders.",
-        "Few games rank higher on Radar.",
+        "It is among the leaders on Radar.",
+        "It ranks high on Radar today.",
     ),
 }
 

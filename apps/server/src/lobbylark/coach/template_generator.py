@@ -5,7 +5,7 @@ from random import Random
 
 from lobbylark.coach import phrases
 from lobbylark.coach.game_facts import list_game_facts
-from lobbylark.coach.game_styles import GameStyle, get_game_style
+from lobbylark.coach.game_styles import PREDICATE_ALTERNATIVES, GameStyle, get_game_style
 from lobbylark.coach.reasons import list_strong_dimensions
 from lobbylark.coach.schemas import Dimension, DnaScores, PickReason
 from lobbylark.games.models import Game
@@ -19,11 +19,10 @@ class PhraseSelector:
         self._used_phrases: set[str] = set()
 
     def select_phrase(self, *groups: Sequence[str]) -> str:
-        """Select an unused phrase from the first of the least used `groups`."""
+        """Select from the first of the least used `groups`, preferring an unused phrase."""
         group = min(groups, key=lambda group: len(self._used_phrases.intersection(group)))
-        phrase = self._random.choice(
-            [phrase for phrase in group if phrase not in self._used_phrases]
-        )
+        unused_phrases = [phrase for phrase in group if phrase not in self._used_phrases]
+        phrase = self._random.choice(unused_phrases or group)
         self._used_phrases.add(phrase)
         return phrase
 
@@ -31,7 +30,8 @@ class PhraseSelector:
 def compose_opening(
     *, style: GameStyle, strong_dimensions: Sequence[Dimension], selector: PhraseSelector
 ) -> str:
-    game_clause = f"this {style.noun} {style.predicate}"
+    predicate = selector.select_phrase((style.predicate, *PREDICATE_ALTERNATIVES.get(style, ())))
+    game_clause = f"this {style.noun} {predicate}"
     if not strong_dimensions:
         return selector.select_phrase(phrases.ALL_ROUNDER_OPENINGS).format(game=game_clause)
 
