@@ -8,6 +8,7 @@ import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { colors, spacing } from '@/theme/tokens';
 
 import { GAME_SORTS, SORT_KEYS, type SortKey } from './game-sorts';
@@ -16,10 +17,11 @@ const SORT_OPTIONS = SORT_KEYS.map((value) => ({ value, label: GAME_SORTS[value]
 
 export function SortBar({ value, onChange }: { value: SortKey; onChange: (key: SortKey) => void }) {
   const [isHelpVisible, setIsHelpVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const closeHelp = () => setIsHelpVisible(false);
 
   return (
-    <Row isSpaceBetween style={styles.bar}>
+    <Row isSpaceBetween style={isLargeText ? styles.stackedBar : styles.bar}>
       <Touchable
         accessibilityHint="Explains how games are ranked"
         onPress={() => setIsHelpVisible(true)}
@@ -52,6 +54,7 @@ export function SortBar({ value, onChange }: { value: SortKey; onChange: (key: S
 
 const styles = StyleSheet.create({
   bar: { marginVertical: -spacing.md },
+  stackedBar: { flexDirection: 'column', alignItems: 'flex-end', gap: 0 },
   helpButton: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   helpLabel: { flexShrink: 1 },
 });
