@@ -1,30 +1,24 @@
-import re
-import socket
-from email import message_from_bytes, policy
-
 import pytest
-from aiosmtpd.controller import Controller
+
+from dev.smtp_sink import SmtpSink, serve_smtp_sink
 
 
-class Mailbox:
-    """An aiosmtpd handler that records messages, or refuses recipients when told to."""
+class Mailbox(SmtpSink):
+    """A sink that also keeps whole messages, and refuses them when told to."""
 
     def __init__(self):
+        super().__init__()
         self.messages = []
         self.is_refusing = False
 
-    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802 (aiosmtpd's hook name)
+    async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         if self.is_refusing:
-            return f"450 {address} is unavailable"
-        envelope.rcpt_tos.append(address)
-        return "250 OK"
+            return f"450 {envelope.rcpt_tos[0]} is unavailable"
+        return await super().handle_DATA(server, session, envelope)
 
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-    def get_last_code(self):
-        return re.search(r"\d{6}", self.messages[-1].get_content())[0]
+    def handle_message(self, message):
+        super().handle_message(message)
+        self.messages.append(message)
 
 
 @pytest.fixture
@@ -34,12 +28,8 @@ def mailbox():
 
 @pytest.fixture
 def smtp_port(mailbox):
-    with socket.create_server(("127.0.0.1", 0)) as probe:
-        port = probe.getsockname()[1]
-    controller = Controller(mailbox, hostname="127.0.0.1", port=port)
-    controller.start()
-    yield port
-    controller.stop()
+    with serve_smtp_sink(mailbox) as port:
+        yield port
 
 
 @pytest.fixture
@@ -62,6 +52,6 @@ def setting_overrides(smtp_port, smtp_overrides):
 def request_code(client, mailbox):
     def request_code(email):
         client.post("/auth/codes", json={"email": email}).raise_for_status()
-        return mailbox.get_last_code()
+        return mailbox.last_code
 
     return request_code

@@ -9,9 +9,10 @@ import { playErrorHaptic } from '@/components/haptics';
 import { Row } from '@/components/stack';
 import { TextButton } from '@/components/text-button';
 import { showToast } from '@/components/toast';
+import { colors } from '@/theme/tokens';
 
 import { CodeInput } from './code-input';
-import { CODE_LENGTH, codeFormSchema, extractCode } from './form-schemas';
+import { applyCodeEdit, CODE_LENGTH, codeFormSchema, extractCode } from './form-schemas';
 import { getSignInErrorMessage } from './sign-in-errors';
 import { StepCard } from './step-card';
 import { useRemainingSeconds } from './use-remaining-seconds';
@@ -44,9 +45,8 @@ export function CodeStep({ email, resendTime, isSending, ...handlers }: CodeStep
     onSubmit: ({ code }) => handlers.onVerifyCode(code).catch(showRequestError),
   });
 
-  function changeCode(text: string): void {
-    const code = extractCode(text);
-    // A seventh digit changes nothing, and must not spend another attempt.
+  function changeCode(code: string): void {
+    // An unchanged code must not spend another attempt.
     if (code === field.value) return;
     field.onChange(code);
     form.clearErrors();
@@ -54,8 +54,8 @@ export function CodeStep({ email, resendTime, isSending, ...handlers }: CodeStep
   }
 
   async function pasteCode(): Promise<void> {
-    const text = await getStringAsync();
-    if (extractCode(text).length === CODE_LENGTH) changeCode(text);
+    const code = extractCode(await getStringAsync());
+    if (code.length === CODE_LENGTH) changeCode(code);
     else showError('Copy the code from the email first.');
   }
 
@@ -81,13 +81,18 @@ export function CodeStep({ email, resendTime, isSending, ...handlers }: CodeStep
           <TextButton
             label={remainingSeconds > 0 ? `Resend in ${remainingSeconds} s` : 'Resend code'}
             icon={RotateCw}
+            color={remainingSeconds > 0 ? colors.text : colors.secondary}
             isDisabled={remainingSeconds > 0 || isSending}
             onPress={() => void resendCode().catch(showRequestError)}
           />
         </Row>
       }
     >
-      <CodeInput code={field.value} error={fieldState.error?.message} onChangeText={changeCode} />
+      <CodeInput
+        code={field.value}
+        error={fieldState.error?.message}
+        onChangeText={(text) => changeCode(applyCodeEdit(field.value, text))}
+      />
     </StepCard>
   );
 }

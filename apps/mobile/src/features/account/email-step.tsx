@@ -30,7 +30,7 @@ export function EmailStep({ initialEmail, onSendCode }: EmailStepProps) {
   return (
     <StepCard
       title="Sign in with your email"
-      message={`No password needed. We’ll send you a ${CODE_LENGTH}-digit code.`}
+      message={`We’ll send a ${CODE_LENGTH}-digit code. No password.`}
       submission={submission}
       submitLabel="Send code"
       submitIcon={Mail}

@@ -11,6 +11,14 @@ export function extractCode(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
+/** A whole code that is pasted, or a digit typed after a whole code, replaces `currentCode`. */
+export function applyCodeEdit(currentCode: string, text: string): string {
+  const addedDigits = text.startsWith(currentCode)
+    ? extractCode(text.slice(currentCode.length))
+    : '';
+  return currentCode.length + addedDigits.length > CODE_LENGTH ? addedDigits : extractCode(text);
+}
+
 export const emailFormSchema = z.object({
   email: z
     .string()

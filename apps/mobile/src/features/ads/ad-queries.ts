@@ -47,5 +47,8 @@ export function useSponsorCardQuery({ isEnabled }: { isEnabled: boolean }) {
   return useQuery({
     queryKey: [SERVER_QUERY_KEY, 'ads', genre],
     queryFn: isEnabled && genre !== undefined ? () => ads.fetchCard(genre) : skipToken,
+    // The card is a row of a virtualized list, and mounts again on each scroll or search.
+    refetchOnMount: false,
+    retryOnMount: false,
   });
 }

@@ -1,15 +1,15 @@
-import envelope from '@iconify-icons/game-icons/envelope';
 import lockedChest from '@iconify-icons/game-icons/locked-chest';
-import padlock from '@iconify-icons/game-icons/padlock';
-import smartphone from '@iconify-icons/game-icons/smartphone';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 
-import { DetailHero } from '@/components/detail-hero';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonCard } from '@/components/skeleton';
 import { useAccount } from '@/features/account/account-context';
 import type { Account } from '@/features/account/account-store';
+import { CenteredHeader } from '@/features/account/centered-header';
 import { PendingDeletionCard } from '@/features/account/pending-deletion-card';
 import { SignInSection } from '@/features/account/sign-in-section';
 import { SignOutButton } from '@/features/account/sign-out-button';
@@ -24,29 +24,29 @@ export function BackupScreen() {
   return (
     <Screen
       header={
-        <DetailHero
+        <CenteredHeader
           title={isSignedIn ? 'Your backup' : 'Keep your progress safe'}
           icon={lockedChest}
-          tags={isSignedIn ? [account.email] : ['Free', 'Optional']}
+          subtitle={isSignedIn ? account.email : 'Backup is free, and always your choice.'}
         />
       }
     >
       <AccountSection account={account} />
       <RowGroup>
         <ListRow
-          icon={smartphone}
+          icon={Smartphone}
           color={colors.info}
           title="Ready for a new phone"
-          description="Sessions, coins, streak and badges come with you."
+          description="Coins, streak and badges come with you."
         />
         <ListRow
-          icon={padlock}
+          icon={Lock}
           color={colors.success}
           title="Locked before it leaves"
           description="Your backup is encrypted on this phone."
         />
         <ListRow
-          icon={envelope}
+          icon={Mail}
           color={colors.highlight}
           title="Our server forgets your email"
           description="It’s used to sign you in, and never saved there."

@@ -32,7 +32,7 @@ function describeStatus(isOnline: boolean, isFetching: boolean, error: Error | n
     const message = getBackupErrorMessage(error);
     return { icon: CloudAlert, color: colors.error, title: 'Couldn’t back up', message };
   }
-  const message = 'New progress is backed up by itself, a few seconds after it happens.';
+  const message = 'We back up new progress automatically.';
   return { icon: CloudCheck, color: colors.success, title: 'All backed up', message };
 }
 

@@ -1,18 +1,20 @@
 import crown from '@iconify-icons/game-icons/crown';
 import megaphone from '@iconify-icons/game-icons/megaphone';
 import sparrow from '@iconify-icons/game-icons/sparrow';
+import { router } from 'expo-router';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Info from 'lucide-react-native/icons/info';
 
 import { Banner } from '@/components/banner';
 import { Celebration } from '@/components/celebration';
-import { DetailHero } from '@/components/detail-hero';
 import { EmptyState } from '@/components/empty-state';
 import { ErrorState } from '@/components/error-state';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { Screen } from '@/components/screen';
 import { Skeleton, SkeletonRows } from '@/components/skeleton';
 import { TextButton } from '@/components/text-button';
+import { CenteredHeader } from '@/features/account/centered-header';
 import { colors } from '@/theme/tokens';
 
 import { OfferPicker } from './offer-picker';
@@ -26,11 +28,20 @@ export function PlusScreen() {
   const isRestoring = mutation.isPending && mutation.variables.kind === 'restore';
 
   return (
-    <Screen header={<DetailHero title="Lobbylark Plus" icon={crown} tags={['No ads']} />}>
+    <Screen
+      header={
+        <CenteredHeader
+          icon={crown}
+          title="Lobbylark Plus"
+          subtitle="All of Lobbylark, with no ads."
+        />
+      }
+    >
       {hasPlus ? (
         <EmptyState
-          icon={crown}
-          color={colors.warning}
+          icon={BadgeCheck}
+          color={colors.success}
+          action={{ label: 'Back to Radar', onPress: () => router.dismissTo('/') }}
           title={mutation.data === 'restored' ? 'Plus is back' : 'You have Plus'}
           message="Ads are off. Thanks for backing Lobbylark! You can change or cancel your plan in your app store."
         >
@@ -59,7 +70,7 @@ function Benefits() {
         icon={megaphone}
         color={colors.primary}
         title="No more sponsor cards"
-        description="Radar and Economy show only games and items."
+        description="Just games and items in your lists."
       />
       <ListRow
         icon={sparrow}
