@@ -35,5 +35,8 @@ export function defineRecordType<Table extends RecordTable>(type: RecordType<Tab
   return type;
 }
 
-export const timestampSchema = z.iso.datetime();
+/** Normalises to UTC, because timestamps are stored and sorted as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString());
 export const localDateSchema = z.iso.date();

@@ -9,6 +9,7 @@ test.each([
   ['a byte-order mark', `\uFEFF${text}`],
   ['CRLF line ends', text.replaceAll('\n', '\r\n')],
   ['tab indentation', JSON.stringify(userData, null, '\t')],
+  ['a time zone offset', text.replace('T00:00:00.000Z', 'T05:30:00+05:30')],
   ['no indentation', JSON.stringify(userData)],
 ])('reads a file with %s', (_description, variant) => {
   expect(parseUserData(encodeText(variant))).toEqual(userData);

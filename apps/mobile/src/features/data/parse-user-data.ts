@@ -21,7 +21,7 @@ export class UserDataError extends Error {
   }
 }
 
-const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.int() });
+const headerSchema = z.object({ format: z.literal(FORMAT_NAME), formatVersion: z.unknown() });
 const FORMAT_MARKER = new RegExp(`"format"\\s*:\\s*"${FORMAT_NAME}"`);
 
 function decodeText(bytes: Uint8Array): string {
@@ -46,7 +46,7 @@ export function parseUserData(bytes: Uint8Array): UserData {
   const json = parseJson(decodeText(bytes));
   const header = headerSchema.safeParse(json);
   if (!header.success) throw new UserDataError('foreign_file');
-  if (header.data.formatVersion > FORMAT_VERSION) throw new UserDataError('newer_version');
+  if (Number(header.data.formatVersion) > FORMAT_VERSION) throw new UserDataError('newer_version');
 
   const result = userDataSchema.safeParse(json);
   if (!result.success) throw new UserDataError('invalid_record', result.error.issues[0]?.path);
