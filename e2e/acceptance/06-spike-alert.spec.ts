@@ -6,7 +6,7 @@ test('Acceptance check 6: a rise from 100 to 116 alerts once, and 120 does not a
   phone,
   server,
 }) => {
-  const { itemId, name } = SAMPLE_ITEMS.fixedAt100;
+  const { itemId } = SAMPLE_ITEMS.fixedAt100;
   const listPriceNotifications = async () =>
     (await phone.getDeliveredNotifications()).filter(({ channel }) => channel === 'alerts');
   await phone.launch(`/items/${itemId}`);
@@ -15,7 +15,7 @@ test('Acceptance check 6: a rise from 100 to 116 alerts once, and 120 does not a
 
   await server.setItemPrice(itemId, 116);
 
-  await expect(page.getByText(`${name}: Jumped 16%`)).toBeVisible();
+  await expect(page.getByText('Jumped 16%, now 116.')).toBeVisible();
   expect(await listPriceNotifications()).toMatchObject([
     { body: 'List price went from 100 to 116.', path: `/items/${itemId}` },
   ]);

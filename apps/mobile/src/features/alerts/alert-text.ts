@@ -1,5 +1,5 @@
 import type { PriceAlert } from '@/db/schema/alerts';
-import { formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
+import { formatPrice, INFLATION_TITLE, PRICE_TYPE_LABELS } from '@/features/items/item-text';
 import { formatInteger } from '@/lib/format';
 
 import { getSpikePrice, SPIKE_PCT, type Target } from './alert-rules';
@@ -16,6 +16,15 @@ export function describeAlertPrices({ oldPrice, newPrice, priceType }: PriceAler
   return oldPrice === newPrice
     ? `${label} is ${formatPrice(newPrice)}`
     : `${label} went from ${formatPrice(oldPrice)} to ${formatPrice(newPrice)}`;
+}
+
+/** Returns the warning as a sentence to append, or an empty string. */
+export function getWarningSuffix({ inflationWarning }: PriceAlert): string {
+  return inflationWarning ? ` ${INFLATION_TITLE}.` : '';
+}
+
+export function summarizeAlert(alert: PriceAlert): string {
+  return `${describeAlertEvent(alert)}, now ${formatPrice(alert.newPrice)}.${getWarningSuffix(alert)}`;
 }
 
 export function describeSpikeTrigger(baselinePrice: number | null): string {

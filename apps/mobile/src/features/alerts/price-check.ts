@@ -4,12 +4,11 @@ import type { ItemSummary } from '@/api/generated/types.gen';
 import type { PriceAlert } from '@/db/schema/alerts';
 import { readSettings } from '@/db/settings';
 import { getItemPath } from '@/features/items/item-links';
-import { INFLATION_TITLE } from '@/features/items/item-text';
 import type { PushMessage } from '@/services/push';
 import type { Services } from '@/services/services';
 
 import { recordAlerts } from './alert-records';
-import { describeAlertEvent, describeAlertPrices } from './alert-text';
+import { describeAlertEvent, describeAlertPrices, getWarningSuffix } from './alert-text';
 import { readWatches } from './watches';
 
 export const ALERT_TASK_NAME = 'check-watched-prices';
@@ -24,13 +23,12 @@ interface CheckResult {
   announcedAlerts: PriceAlert[];
 }
 
-export function createAlertMessage(alert: PriceAlert): PushMessage {
-  const warning = alert.inflationWarning ? ` ${INFLATION_TITLE}.` : '';
+function createAlertMessage(alert: PriceAlert): PushMessage {
   return {
     id: alert.id,
     channel: 'alerts',
     title: `${alert.itemName}: ${describeAlertEvent(alert)}`,
-    body: `${describeAlertPrices(alert)}.${warning}`,
+    body: `${describeAlertPrices(alert)}.${getWarningSuffix(alert)}`,
     path: getItemPath(alert.itemId),
   };
 }

@@ -9,18 +9,18 @@ import { watchedItemTable, type PriceAlert } from '@/db/schema/alerts';
 import { formatCount } from '@/lib/format';
 import { useServices } from '@/services/services-context';
 
-import { ALERT_TASK_NAME, checkPrices, createAlertMessage } from './price-check';
+import { summarizeAlert } from './alert-text';
+import { ALERT_TASK_NAME, checkPrices } from './price-check';
 import { useWatches } from './watches';
 
 function showAlertToast(alerts: readonly PriceAlert[]): void {
   const [firstAlert] = alerts;
   if (!firstAlert) return;
-  const { title, body } = createAlertMessage(firstAlert);
   showToast({
     kind: 'success',
     icon: BellRing,
     ...(alerts.length === 1
-      ? { title, message: body }
+      ? { title: firstAlert.itemName, message: summarizeAlert(firstAlert) }
       : { title: formatCount(alerts.length, 'new price alert') }),
     action: { label: 'View', onPress: () => router.navigate('/alerts') },
   });

@@ -1,16 +1,12 @@
 import binoculars from '@iconify-icons/game-icons/binoculars';
-import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import type { ItemSummary } from '@/api/generated/types.gen';
-import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { ListScreen } from '@/components/list-screen';
-import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { QueryStatus } from '@/components/query-status';
-import { SkeletonRows } from '@/components/skeleton';
 import type { WatchedItem } from '@/db/schema/alerts';
 import { indexNewestItems, useListedItems } from '@/features/items/item-queries';
 import { ItemRow } from '@/features/items/item-row';
@@ -19,12 +15,14 @@ import { ItemThumbnail } from '@/features/items/item-thumbnail';
 import { describeSpikeTrigger, describeTarget } from './alert-text';
 import { AlertsButton } from './alerts-button';
 import { DeliveryNote, DeniedPermissionNotice, useLastCheckedLabel } from './check-status';
+import { EmptyList } from './empty-list';
 import { useWatchedPrices } from './use-price-alerts';
 import { useUnwatchItem } from './use-unwatch-item';
 import { useWatches, type Watch } from './watches';
 
 export function WatchlistScreen() {
-  const watches = useWatches().data ?? [];
+  const watchesQuery = useWatches();
+  const watches = watchesQuery.data ?? [];
   const pricesQuery = useWatchedPrices();
   const itemsById = indexNewestItems([...(pricesQuery.data?.items ?? []), ...useListedItems()]);
   const subtitle = useLastCheckedLabel() ?? 'Items you get alerts for';
@@ -40,7 +38,14 @@ export function WatchlistScreen() {
       keyExtractor={({ watch }) => watch.watchedItem.id}
       renderItem={({ item: row }) => <WatchRow {...row} onUnwatch={unwatchItem} />}
       onRefresh={pricesQuery.refetch}
-      empty={<WatchlistPlaceholder />}
+      empty={
+        <EmptyList
+          query={watchesQuery}
+          icon={binoculars}
+          title="Nothing on your watchlist"
+          message="Open an item and turn on Watch value to follow its price."
+        />
+      }
       footer={rows.length > 0 && <DeliveryNote />}
     >
       {rows.length > 0 && (
@@ -89,24 +94,5 @@ function WatchRow({ watch: { watchedItem, state }, item, onUnwatch }: WatchRowPr
         }
       />
     </RowGroup>
-  );
-}
-
-function WatchlistPlaceholder() {
-  const query = useWatches();
-  if (query.data === undefined) {
-    return (
-      <LocalQueryFallback query={query}>
-        <SkeletonRows rowCount={4} />
-      </LocalQueryFallback>
-    );
-  }
-  return (
-    <EmptyState
-      icon={binoculars}
-      title="Nothing on your watchlist"
-      message="Open an item and turn on Watch value to follow its price."
-      action={{ label: 'Browse items', onPress: () => router.dismissTo('/economy') }}
-    />
   );
 }

@@ -15,6 +15,7 @@ import { Skeleton, SkeletonCard, SkeletonStatTiles } from '@/components/skeleton
 import { useRecordOpening } from '@/db/activity';
 import { useLocalMutation } from '@/db/local-queries';
 import { markAlertsRead } from '@/features/alerts/alert-records';
+import { useWatchedPrices } from '@/features/alerts/use-price-alerts';
 import { WatchCard } from '@/features/alerts/watch-card';
 import { isBundleId } from '@/features/items/item-links';
 import { indexNewestItems, useItemDetail, useListedItems } from '@/features/items/item-queries';
@@ -30,12 +31,18 @@ type DetailQuery = ReturnType<typeof useItemDetail>;
 
 const UNKNOWN_ITEM_CODES = ['item_not_found', 'invalid_request'];
 
+/** A list row stands in while the detail loads, and offline for an item that was never opened. */
+function useNewestCopy(itemId: string, detail: ItemSummary | undefined): ItemSummary | undefined {
+  const listedItems = useListedItems();
+  const watchedItems = useWatchedPrices().data?.items ?? [];
+  const copies = [...watchedItems, ...listedItems].filter((item) => item.itemId === itemId);
+  return indexNewestItems(detail ? [detail, ...copies] : copies).get(itemId);
+}
+
 export function ItemDetailScreen() {
   const { itemId } = useLocalSearchParams<{ itemId: string }>();
   const query = useItemDetail(itemId);
-  // A list row stands in while the detail loads, and offline for an item that was never opened.
-  const listedItems = useListedItems().filter((listedItem) => listedItem.itemId === itemId);
-  const item = indexNewestItems([...(query.data ? [query.data] : []), ...listedItems]).get(itemId);
+  const item = useNewestCopy(itemId, query.data);
   const { mutate: markRead } = useLocalMutation(markAlertsRead);
 
   useRecordOpening('item_opened', item?.itemId);

@@ -50,9 +50,7 @@ export const ItemRow = memo(function ItemRow({ item, description }: ItemRowProps
         <Text variant="bodyStrong" numberOfLines={2}>
           {item.name}
         </Text>
-        <Text variant="small" numberOfLines={isLargeText ? undefined : 2}>
-          {caption}
-        </Text>
+        <Text variant="small">{caption}</Text>
         {isLargeText && <PriceFigures item={item} />}
       </Column>
       {hasSparkline && (

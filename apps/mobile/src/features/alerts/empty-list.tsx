@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
+
+import { EmptyState } from '@/components/empty-state';
+import type { IconSource } from '@/components/icon';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
+import { SkeletonRows } from '@/components/skeleton';
+
+interface EmptyListProps {
+  query: UseQueryResult;
+  icon: IconSource;
+  title: string;
+  message: string;
+}
+
+/** Takes the place of the watchlist's or the alert list's rows, and leads to Economy. */
+export function EmptyList({ query, ...content }: EmptyListProps) {
+  if (query.data === undefined) {
+    return (
+      <LocalQueryFallback query={query}>
+        <SkeletonRows rowCount={4} />
+      </LocalQueryFallback>
+    );
+  }
+  return (
+    <EmptyState
+      {...content}
+      action={{ label: 'Browse items', onPress: () => router.dismissTo('/economy') }}
+    />
+  );
+}
