@@ -24,10 +24,7 @@ export const dnaProfileTable = sqliteTable('dna_profile', {
 
 export const dnaProfileType = defineRecordType({
   table: dnaProfileTable,
-  // Not `createSelectSchema`, whose type for a JSON array exceeds TypeScript's depth limit.
-  schema: z.object({
-    id: z.string(),
-    modifiedAt: z.int(),
+  schema: createSelectSchema(dnaProfileTable, {
     answers: answersSchema,
     updatedAt: timestampSchema,
   }),
