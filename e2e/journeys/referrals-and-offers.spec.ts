@@ -60,3 +60,17 @@ test('an offer finished offline survives a restart and is confirmed later', asyn
 
   await expect(getDoneMark(page, 'Finish an offer')).toBeVisible();
 });
+
+for (const [offerName, screenTitle] of [
+  [/^Go: (Stat check|Number cruncher)$/, 'Live Stats'],
+  [/^Go: (Window shopper|Price detective)$/, 'Economy'],
+] as const) {
+  test(`an offer leads straight to ${screenTitle}`, async ({ phone, page }) => {
+    await phone.launch('/missions');
+    await getTaskCard(page, 'Finish an offer').getByRole('button').click();
+
+    await page.getByRole('button', { name: offerName }).click();
+
+    await expect(page.getByRole('heading', { name: screenTitle })).toBeVisible();
+  });
+}

@@ -87,7 +87,7 @@ const ART_BY_ID = new Map(
     heads_up: ringingBell,
     eager_student: openBook,
     month_in_review: newspaper,
-    spike_spotter: radarSweep,
+    second_opinion: radarSweep,
     star_pupil: graduateCap,
     season_recap: trophyCup,
     sharp_eye: cutDiamond,

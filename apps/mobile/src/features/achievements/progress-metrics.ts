@@ -36,6 +36,7 @@ const AGGREGATES = {
   opened_item_count: countActivity('item_opened', 'subjectId'),
   opened_metric_count: countActivity('metric_opened', 'subjectId'),
   opened_report_count: countActivity('report_opened', 'subjectId'),
+  regeneration_count: countActivity('picks_regenerated', 'subjectId'),
   referral_count: countActivity('referral_completed', 'subjectId'),
   picks_day_count: countActivity('picks_opened', 'date'),
   invite_day_count: countActivity('code_shared', 'date'),

@@ -130,6 +130,7 @@ test('all 66 are earned in 100 days with no account, purchase, income or long se
   await addActivity(services, 'item_opened', 75);
   await addActivity(services, 'metric_opened', 11);
   await addActivity(services, 'report_opened', 12);
+  await addActivity(services, 'picks_regenerated', 5);
 
   for (let dayIndex = 0; dayIndex < 100; dayIndex += 1) {
     services.clock.setNow(addDays(TEST_NOW, dayIndex));
