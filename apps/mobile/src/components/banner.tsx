@@ -6,6 +6,7 @@ import { Card } from './card';
 import { Icon, type IconSource } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 interface BannerProps {
   icon: IconSource;
@@ -26,11 +27,13 @@ export function Banner({
   isAlert = false,
   trailing,
 }: BannerProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card layout="row" borderColor={color}>
+    <Card layout={isLargeText ? 'column' : 'row'} borderColor={color}>
       <Icon icon={icon} size={22} color={color} />
       <Column
-        isFlexible
+        isFlexible={!isLargeText}
         accessible
         role={isAlert ? 'alert' : undefined}
         aria-live={isAlert ? 'polite' : undefined}

@@ -1,6 +1,7 @@
 import { renderWithProviders } from '@test/render';
 import { createTestServices } from '@test/services';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import type { ReactElement } from 'react';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -16,10 +17,10 @@ async function renderElement(element: ReactElement) {
   renderWithProviders(element, await createTestServices());
 }
 
-function dragChartTo(x: number) {
+async function dragChartTo(x: number) {
   fireEvent(screen.getByRole('img'), 'layout', { nativeEvent: { layout: { width: 348 } } });
-  // Gesture Handler applies new callbacks on the next tick.
-  act(() => jest.advanceTimersByTime(1));
+  // Gesture Handler applies new callbacks through the real setImmediate.
+  await act(() => setImmediate());
   act(() => fireGestureHandler(getByGestureTestId('chart-drag'), [{ x }, { x }, { x }]));
 }
 
@@ -75,7 +76,7 @@ describe('a line chart', () => {
       <LineChart label="Players" points={points} color="#4FDB95" formatAxisValue={() => 'tick'} />,
     );
 
-    dragChartTo(x);
+    await dragChartTo(x);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
@@ -85,7 +86,7 @@ test('a bar chart names the bar under the finger', async () => {
   const bars = ['May', 'June'].map((label) => ({ label, axisLabel: label, value: 5 }));
   await renderElement(<BarChart label="Earned" bars={bars} color="#4FDB95" />);
 
-  dragChartTo(10);
+  await dragChartTo(10);
 
   expect(screen.getByText('Earned · May')).toBeOnTheScreen();
 });

@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors } from '@/theme/tokens';
-import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
-
 import { GlassToken } from './art-token';
 import { Chip } from './chip';
-import { Header, type HeaderProps } from './header';
+import { Header, HeaderTitle, type HeaderProps } from './header';
 import type { IconSource } from './icon';
 import { Column, Row } from './stack';
-import { Text } from './text';
 
 export const HERO_TOKEN_SIZE = 84;
 
@@ -40,14 +36,7 @@ export function DetailHero({
           {image}
         </GlassToken>
         <Column isFlexible gap="xs">
-          <Text
-            role="heading"
-            variant="figure"
-            color={colors.white}
-            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
+          <HeaderTitle title={title} variant="figure" />
           <Row isWrapping>
             {tags.map((tag) => (
               <Chip key={tag} label={tag} variant="glass" />

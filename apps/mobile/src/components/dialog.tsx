@@ -9,9 +9,8 @@ import { ArtToken } from './art-token';
 import { Button, type ButtonProps } from './button';
 import { ButtonRow } from './button-row';
 import { Card } from './card';
+import { CenteredMessage } from './centered-message';
 import type { IconSource } from './icon';
-import { Column } from './stack';
-import { Text } from './text';
 
 export interface DialogProps {
   isVisible: boolean;
@@ -64,16 +63,7 @@ export function Dialog({
                 <ArtToken icon={icon} color={iconColor} size={64} />
               </View>
             )}
-            <Column gap="xs">
-              <Text role="heading" variant="figure" align="center">
-                {title}
-              </Text>
-              {message !== undefined && (
-                <Text color={colors.textMuted} align="center">
-                  {message}
-                </Text>
-              )}
-            </Column>
+            <CenteredMessage title={title} message={message} titleVariant="figure" />
             {children}
             <ButtonRow>
               {actions.map((action) => (

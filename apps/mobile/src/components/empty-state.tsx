@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { colors, spacing } from '@/theme/tokens';
+import { spacing } from '@/theme/tokens';
 
 import { ArtToken } from './art-token';
 import { Button } from './button';
 import { Card } from './card';
+import { CenteredMessage } from './centered-message';
 import type { IconSource } from './icon';
-import { Column } from './stack';
-import { Text } from './text';
 
 interface EmptyStateProps {
   icon: IconSource;
@@ -23,16 +22,7 @@ export function EmptyState({ icon, title, message, color, action, children }: Em
   return (
     <Card style={styles.card}>
       <ArtToken icon={icon} color={color} size={84} />
-      <Column gap="xs" style={styles.text}>
-        <Text role="heading" variant="heading" align="center">
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text color={colors.textMuted} align="center">
-            {message}
-          </Text>
-        )}
-      </Column>
+      <CenteredMessage title={title} message={message} />
       {action && <Button {...action} style={styles.action} />}
       {children}
     </Card>
@@ -41,6 +31,5 @@ export function EmptyState({ icon, title, message, color, action, children }: Em
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.xl },
-  text: { width: '100%', maxWidth: 300 },
   action: { minWidth: 168, marginTop: spacing.xs },
 });

@@ -21,6 +21,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
 import { useGoBack } from './use-go-back';
+import { useIsLargeText } from './use-is-large-text';
 import { useSvgId } from './use-svg-id';
 
 const OVERLAP_HEIGHT = 32;
@@ -49,6 +50,7 @@ export function Header({
   children,
 }: HeaderProps) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
 
   return (
     <View
@@ -61,19 +63,10 @@ export function Header({
       <GradientFill gradient={gradient} />
       <DotPattern />
       <View style={styles.bubble} />
-      <Row gap="xs" style={styles.titleRow}>
+      <Row gap="xs" isWrapping={isLargeText} style={styles.titleRow}>
         {hasBackButton && <BackButton onPress={onBack} />}
-        <Column isFlexible>
-          {title !== undefined && (
-            <Text
-              role="heading"
-              variant="title"
-              color={colors.white}
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {title}
-            </Text>
-          )}
+        <Column isFlexible style={isLargeText && title !== undefined && styles.wideTitle}>
+          {title !== undefined && <HeaderTitle title={title} />}
           {subtitle !== undefined && (
             <Text variant="caption" color={colors.white}>
               {subtitle}
@@ -84,6 +77,25 @@ export function Header({
       </Row>
       {children}
     </View>
+  );
+}
+
+export function HeaderTitle({
+  title,
+  variant = 'title',
+}: {
+  title: string;
+  variant?: 'title' | 'figure';
+}) {
+  return (
+    <Text
+      role="heading"
+      variant={variant}
+      color={colors.white}
+      maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+    >
+      {title}
+    </Text>
   );
 }
 
@@ -134,6 +146,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: applyAlpha(colors.white, 0.12),
   },
+  // Pushes wide actions onto a line of their own.
+  wideTitle: { minWidth: '76%' },
   titleRow: { minHeight: MIN_TOUCH_SIZE },
   backButton: {
     alignItems: 'center',

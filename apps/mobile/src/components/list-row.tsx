@@ -11,6 +11,7 @@ import { Column } from './stack';
 import { SwitchIndicator } from './switch-indicator';
 import { Text } from './text';
 import { Touchable } from './touchable';
+import { useIsLargeText } from './use-is-large-text';
 
 interface RowContentProps {
   title: string;
@@ -22,14 +23,32 @@ interface RowContentProps {
   trailing?: ReactNode;
 }
 
-function RowContent({ title, description, icon, color, leading, trailing }: RowContentProps) {
+/** With large text, the decorative icon is left out and `value` moves below the title, so that words stay whole. */
+function RowContent({
+  title,
+  description,
+  icon,
+  color,
+  leading,
+  trailing,
+  value,
+}: RowContentProps & { value?: string }) {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="caption" style={!isLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  );
+
   return (
     <>
-      {leading ?? (icon && <ArtToken icon={icon} color={color} size={38} />)}
+      {leading ?? (icon && !isLargeText && <ArtToken icon={icon} color={color} size={38} />)}
       <Column isFlexible>
         <Text variant="bodyStrong">{title}</Text>
         {description !== undefined && <Text variant="caption">{description}</Text>}
+        {isLargeText && valueText}
       </Column>
+      {!isLargeText && valueText}
       {trailing}
     </>
   );
@@ -55,13 +74,11 @@ export function LinkRow({ onPress, value, isDisabled, ...contentProps }: LinkRow
 
   return (
     <Touchable aria-label={label} onPress={onPress} isDisabled={isDisabled} style={styles.row}>
-      <RowContent {...contentProps} />
-      {value !== undefined && (
-        <Text variant="caption" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
-      <Icon icon={ChevronRight} size={18} color={colors.textMuted} />
+      <RowContent
+        {...contentProps}
+        value={value}
+        trailing={<Icon icon={ChevronRight} size={18} color={colors.textMuted} />}
+      />
     </Touchable>
   );
 }
@@ -108,5 +125,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: 6,
   },
-  value: { maxWidth: '40%', marginRight: -spacing.xs },
+  trailingValue: { textAlign: 'right', maxWidth: '40%', marginRight: -spacing.xs },
 });

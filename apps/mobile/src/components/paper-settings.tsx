@@ -18,7 +18,7 @@ const ICONS_BY_NAME: Partial<Record<string, IconSource>> = {
 
 /** Makes Paper draw Lucide icons, so that the app needs no icon font. */
 export const paperSettings: ProviderProps['settings'] = {
-  icon: ({ name, size, color }) => {
+  icon: ({ name, size, color }: { name: string; size: number; color?: string }) => {
     const icon = ICONS_BY_NAME[name];
     return icon && <Icon icon={icon} size={size} color={color} />;
   },

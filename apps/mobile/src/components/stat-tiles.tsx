@@ -6,8 +6,8 @@ import { Card } from './card';
 import { Text } from './text';
 import { useIsLargeText } from './use-is-large-text';
 
-/** The longest value that fits a third of a 320 dp screen in the `figure` variant. */
-const MAX_FIGURE_LENGTH = 6;
+/** How many characters of the `figure` variant fit across the tiles of a 320 dp screen. */
+const FIGURE_CHARACTERS_PER_ROW = 18;
 
 export interface Stat {
   label: string;
@@ -18,6 +18,9 @@ export interface Stat {
 /** A row of figures. Each tile is a group whose accessible name is "<label>: <value>". */
 export function StatTiles({ stats }: { stats: readonly Stat[] }) {
   const isLargeText = useIsLargeText();
+  const hasLongValue = stats.some(
+    ({ value }) => value.length * stats.length > FIGURE_CHARACTERS_PER_ROW,
+  );
 
   return (
     <View style={[styles.tiles, !isLargeText && styles.row]}>
@@ -30,14 +33,14 @@ export function StatTiles({ stats }: { stats: readonly Stat[] }) {
           style={[styles.tile, !isLargeText && styles.rowTile]}
         >
           <Text
-            variant={value.length > MAX_FIGURE_LENGTH ? 'subheading' : 'figure'}
+            variant={hasLongValue ? 'subheading' : 'figure'}
             color={color}
             align="center"
             style={styles.value}
           >
             {value}
           </Text>
-          <Text variant="caption" align="center">
+          <Text variant="caption" align="center" style={styles.label}>
             {label}
           </Text>
         </Card>
@@ -52,4 +55,5 @@ const styles = StyleSheet.create({
   tile: { gap: 0, paddingHorizontal: 2, paddingTop: spacing.sm, paddingBottom: 10 },
   rowTile: { flex: 1 },
   value: { lineHeight: 30 },
+  label: { letterSpacing: -0.2 },
 });

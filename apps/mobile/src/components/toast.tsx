@@ -17,6 +17,7 @@ import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import type { IconSource } from './icon';
 import { Column } from './stack';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 const DURATION_MS = 3500;
 const DURATION_WITH_ACTION_MS = 7000;
@@ -93,11 +94,16 @@ function resetToasts(): void {
 
 function ToastCard({ kind, title, message, icon, badge, action }: ToastContent) {
   const { icon: defaultIcon, color } = TOAST_KINDS[kind];
+  const isLargeText = useIsLargeText();
 
   return (
-    <Card layout="row" borderColor={color} style={[styles.card, !action && styles.passiveCard]}>
-      <ArtToken icon={icon ?? defaultIcon} color={color} size={38} />
-      <Column isFlexible accessible role="alert">
+    <Card
+      layout={isLargeText ? 'column' : 'row'}
+      borderColor={color}
+      style={[styles.card, !action && styles.passiveCard]}
+    >
+      {!isLargeText && <ArtToken icon={icon ?? defaultIcon} color={color} size={38} />}
+      <Column isFlexible={!isLargeText} accessible role="alert">
         <Text variant="bodyStrong">{title}</Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}
       </Column>

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatCompact, formatInteger } from '@/lib/format';
-import { applyAlpha, spacing } from '@/theme/tokens';
+import { colors, spacing } from '@/theme/tokens';
 
 import { Column } from '../stack';
 import { ChartAxes, TIME_AXIS_HEIGHT, VALUE_AXIS_WIDTH } from './chart-axes';
@@ -92,12 +92,17 @@ export function BarChart({
                 <View
                   style={[
                     styles.bar,
-                    {
-                      height: Math.max(MIN_BAR_HEIGHT, height - scale(bar.value)),
-                      backgroundColor: bar === selectedBar ? color : applyAlpha(color, 0.45),
-                    },
+                    { height: Math.max(MIN_BAR_HEIGHT, height - scale(bar.value)) },
                   ]}
-                />
+                >
+                  <View
+                    style={[
+                      styles.fill,
+                      bar !== selectedBar && styles.dimmedFill,
+                      { backgroundColor: color },
+                    ]}
+                  />
+                </View>
               )}
             </View>
           ))}
@@ -142,5 +147,10 @@ const styles = StyleSheet.create({
     borderTopRightRadius: 8,
     borderBottomLeftRadius: 2,
     borderBottomRightRadius: 2,
+    overflow: 'hidden',
+    // Hides the grid lines behind a dimmed fill.
+    backgroundColor: colors.surface,
   },
+  fill: { flex: 1 },
+  dimmedFill: { opacity: 0.45 },
 });

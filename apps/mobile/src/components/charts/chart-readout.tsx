@@ -20,11 +20,13 @@ export function ChartReadout({ value, caption, trailing }: ChartReadoutProps) {
         </Text>
         <Text variant="caption">{caption}</Text>
       </Column>
-      {trailing}
+      {Boolean(trailing) && <Column style={styles.trailing}>{trailing}</Column>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  readout: { flexGrow: 1, flexBasis: 150 },
+  // The readout takes the spare width of a shared line; wrapped content fills its own line.
+  readout: { flexGrow: 1000, flexBasis: 150 },
+  trailing: { flexGrow: 1 },
 });

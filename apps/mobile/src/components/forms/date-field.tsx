@@ -69,5 +69,5 @@ export function DateField<Input extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   // Seven days need the dialog's padding too. The height fits a month of six weeks.
-  calendar: { height: 420, marginHorizontal: -18, marginVertical: -16 },
+  calendar: { height: 420, marginHorizontal: -14, marginVertical: -16 },
 });
