@@ -1,11 +1,11 @@
-// Renders the app's icons from assets/lark.svg. Usage: npx tsx scripts/render-icons.mts
+// Renders the app's icons from apps/mobile/assets/lark.svg. Usage: npx tsx scripts/render-icons.mts
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
 import which from 'which';
 
-const ASSETS_URL = new URL('../assets/', import.meta.url);
+const ASSETS_URL = new URL('../apps/mobile/assets/', import.meta.url);
 const BACKGROUND = `
   radial-gradient(circle at 92% 4%, #ffffff1f 30%, transparent 30.1%),
   linear-gradient(135deg, #4433C4, #7A2FD0, #C2357F)`;
