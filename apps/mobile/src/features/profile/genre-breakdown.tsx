@@ -1,5 +1,5 @@
-import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { router } from 'expo-router';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/button';

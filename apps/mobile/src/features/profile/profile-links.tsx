@@ -9,6 +9,7 @@ import { LinkRow, RowGroup, SwitchRow } from '@/components/list-row';
 import { useSaveSettings, useSettings } from '@/db/settings';
 import { useAchievementSummary } from '@/features/achievements/achievement-queries';
 import { BackupRow } from '@/features/backup/backup-row';
+import { useCashOutProgressPct } from '@/features/creator/ledger-records';
 import { useSavedGames } from '@/features/games/saved-games';
 import { formatInteger } from '@/lib/format';
 import { colors } from '@/theme/tokens';
@@ -57,9 +58,12 @@ export function ProfileLinks({ friendCount }: { friendCount: number }) {
 }
 
 function CreatorRewardsRow() {
+  const progressPct = useCashOutProgressPct();
+
   return (
     <LinkRow
       title="Creator Rewards"
+      value={progressPct === undefined ? undefined : `${progressPct}%`}
       icon={twoCoins}
       color={colors.success}
       onPress={() => router.navigate('/creator')}
