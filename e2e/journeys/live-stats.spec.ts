@@ -17,11 +17,13 @@ test('an opened metric is still readable after an offline restart', async ({ pho
   await phone.launch('/stats');
   await getMetricCard(page, 'Active players').click();
   await expect(page.getByRole('heading', { name: 'Players by genre' })).toBeVisible();
+  // Local writes are queued, so the response is in the cache once this later read returns.
+  await phone.readRecords();
 
   await phone.launchOffline('/metrics/active_player_count');
 
   await expect(page.getByRole('heading', { name: 'Players by genre' })).toBeVisible();
-  await expect(page.getByText(/as of/i)).toBeVisible();
+  await expect(page.getByText(/as of/i).filter({ visible: true })).toBeVisible();
 });
 
 test('a new server’s first refresh fills the cards live, without an invented trend', async ({
@@ -30,7 +32,14 @@ test('a new server’s first refresh fills the cards live, without an invented t
   startServer,
 }) => {
   test.slow();
-  const server = await startServer('--empty', '--game-count', '60', '--item-count', '60');
+  const server = await startServer(
+    '--empty',
+    '--no-history',
+    '--game-count',
+    '60',
+    '--item-count',
+    '60',
+  );
   await phone.configure({ apiUrl: server.url });
   await phone.launch('/stats');
   await expect(page.getByText('Collecting data')).toHaveCount(12);

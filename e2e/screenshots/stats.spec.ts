@@ -43,9 +43,10 @@ test('Metric Detail with related figures, then with a failed refresh', async ({ 
   await page.getByText('Daily users').scrollIntoViewIfNeeded();
   await phone.captureScreen('metric-related');
 
+  await phone.readRecords();
   await phone.failRequests('/metrics');
   await phone.launch(PLAYERS_PATH);
-  await expect(page.getByText(/as of/i)).toBeVisible();
+  await expect(page.getByText(/as of/i).filter({ visible: true })).toBeVisible();
   await phone.captureScreen('metric-stale');
 });
 

@@ -21,7 +21,7 @@ interface MetricValueProps {
 /** The value and its change, or "Collecting data". */
 export function MetricValue({ metric, isSpaceBetween }: MetricValueProps) {
   return (
-    <Row isWrapping isSpaceBetween={isSpaceBetween} style={styles.valueRow}>
+    <Row gap="xs" isWrapping isSpaceBetween={isSpaceBetween} style={styles.valueRow}>
       {metric.value === null ? (
         <Text variant="subheading" color={colors.textMuted}>
           Collecting data
@@ -57,7 +57,7 @@ export function MetricSparkline({ metric }: { metric: Metric }) {
 }
 
 const styles = StyleSheet.create({
-  valueRow: { minHeight: 30, alignContent: 'center', rowGap: 0, columnGap: 6 },
+  valueRow: { minHeight: 30, alignContent: 'center' },
   sparkline: { height: SPARKLINE_HEIGHT },
   dashedFrame: {
     borderWidth: 1,

@@ -5,13 +5,16 @@ from datetime import datetime, timedelta
 from sqlmodel import Session, and_, col, func, select
 
 from lobbylark.catalog.models import CatalogItem, CatalogSaleDay, ItemKind
-from lobbylark.games.history import TREND_PERIOD
 from lobbylark.metrics.aggregation import ContributionQuery
 from lobbylark.metrics.definitions import MetricKey
+from lobbylark.metrics.measured_metrics import (
+    MetricWindow,
+    create_hourly_window,
+    update_measured_metrics,
+)
 from lobbylark.metrics.models import MetricState
 from lobbylark.metrics.price_index import PRICE_RATIO_CONTRIBUTIONS, select_basket_if_too_small
 from lobbylark.metrics.steps import HISTORY_DAY_COUNT, Step, add_steps, truncate_to_step
-from lobbylark.metrics.storage import store_measured_metric
 
 IS_TRACKED_LIMITED = and_(CatalogItem.is_limited, col(CatalogItem.search_rank).is_not(None))
 
@@ -70,22 +73,11 @@ def update_stock_metric(*, session: Session, lookback: timedelta = timedelta(0))
     fetched_at = session.scalar(select(func.max(CatalogItem.fetched_at)).where(IS_TRACKED_LIMITED))
     if fetched_at is None:
         return
-    key = MetricKey.IN_STOCK_LIMITED_COUNT
-    latest = truncate_to_step(fetched_at, Step.HOUR)
-    since = latest - lookback
-    series_by_key = STOCK_CONTRIBUTIONS.compute_series(session=session, since=since, latest=latest)
-    changes = STOCK_CONTRIBUTIONS.compute_changes(
-        session=session, previous=latest - TREND_PERIOD, latest=latest
-    )
-    store_measured_metric(
+    update_measured_metrics(
         session=session,
-        key=key,
-        step=Step.HOUR,
-        series=series_by_key[key],
-        since=since,
-        latest=latest,
-        change_pct=changes.get(key),
-        updated_at=fetched_at,
+        query=STOCK_CONTRIBUTIONS,
+        keys=[MetricKey.IN_STOCK_LIMITED_COUNT],
+        window=create_hourly_window(fetched_at=fetched_at, lookback=lookback),
     )
 
 
@@ -94,32 +86,24 @@ def update_sales_metrics(*, session: Session) -> None:
     sales_fetched_at = col(CatalogItem.sales_fetched_at)
     oldest_fetched_at, has_unfetched_item = session.exec(
         select(func.min(sales_fetched_at), func.bool_or(sales_fetched_at.is_(None))).where(
-            # An item without a collectible ID has no sales to fetch.
             IS_TRACKED_LIMITED,
+            # An item without a collectible ID has no sales to fetch.
             col(CatalogItem.collectible_item_id).is_not(None),
         )
     ).one()
     if oldest_fetched_at is None or has_unfetched_item:
         return
     latest = _find_last_complete_day(session=session, oldest_fetched_at=oldest_fetched_at)
-    since = add_steps(latest, Step.DAY, 1 - HISTORY_DAY_COUNT)
+    window = MetricWindow(
+        step=Step.DAY,
+        since=add_steps(latest, Step.DAY, 1 - HISTORY_DAY_COUNT),
+        previous=add_steps(latest, Step.DAY, -1),
+        latest=latest,
+        fetched_at=oldest_fetched_at,
+    )
     select_basket_if_too_small(session=session, latest=latest)
     for query, keys in DAILY_QUERIES:
-        series_by_key = query.compute_series(session=session, since=since, latest=latest)
-        changes = query.compute_changes(
-            session=session, previous=add_steps(latest, Step.DAY, -1), latest=latest
-        )
-        for key in keys:
-            store_measured_metric(
-                session=session,
-                key=key,
-                step=Step.DAY,
-                series=series_by_key[key],
-                since=since,
-                latest=latest,
-                change_pct=changes.get(key),
-                updated_at=oldest_fetched_at,
-            )
+        update_measured_metrics(session=session, query=query, keys=keys, window=window)
 
 
 def _find_last_complete_day(*, session: Session, oldest_fetched_at: datetime) -> datetime:

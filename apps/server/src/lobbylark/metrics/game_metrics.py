@@ -9,8 +9,7 @@ from lobbylark.games.insights import MAX_SAMPLE_GAP, MIN_OBSERVED_DURATION
 from lobbylark.games.models import Game, GameSample
 from lobbylark.metrics.aggregation import ContributionQuery
 from lobbylark.metrics.definitions import TOP_GAME_COUNT, MetricKey
-from lobbylark.metrics.steps import Step, truncate_to_step
-from lobbylark.metrics.storage import store_measured_metric
+from lobbylark.metrics.measured_metrics import create_hourly_window, update_measured_metrics
 
 MAX_GAP_SECONDS = int(MAX_SAMPLE_GAP.total_seconds())
 MIN_SESSION_SECONDS = int(MIN_OBSERVED_DURATION.total_seconds())
@@ -113,40 +112,25 @@ def update_game_metrics(*, session: Session, lookback: timedelta = timedelta(0))
     )
     if fetched_at is None:
         return
-    latest = truncate_to_step(fetched_at, Step.HOUR)
-    since = latest - lookback
-    series_by_key = HOURLY_CONTRIBUTIONS.compute_series(session=session, since=since, latest=latest)
-    changes = _compute_changes(session=session, latest=latest, fetched_at=fetched_at)
-    for key in GAME_METRIC_KEYS:
-        store_measured_metric(
-            session=session,
-            key=key,
-            step=Step.HOUR,
-            series=series_by_key[key],
-            since=since,
-            latest=latest,
-            change_pct=changes.get(key),
-            updated_at=fetched_at,
-        )
+    update_measured_metrics(
+        session=session,
+        query=HOURLY_CONTRIBUTIONS,
+        keys=GAME_METRIC_KEYS,
+        window=create_hourly_window(fetched_at=fetched_at, lookback=lookback),
+        change_overrides=_compute_player_count_changes(session=session, fetched_at=fetched_at),
+    )
 
 
-def _compute_changes(
-    *, session: Session, latest: datetime, fetched_at: datetime
+def _compute_player_count_changes(
+    *, session: Session, fetched_at: datetime
 ) -> dict[str, float | None]:
-    hourly_changes = HOURLY_CONTRIBUTIONS.compute_changes(
-        session=session, previous=latest - TREND_PERIOD, latest=latest
+    previous = _find_nearest_sample_time(session=session, target_time=fetched_at - TREND_PERIOD)
+    if previous is None:
+        return dict.fromkeys(PLAYER_COUNT_KEYS)
+    changes = SAMPLE_CONTRIBUTIONS.compute_changes(
+        session=session, previous=previous, latest=fetched_at
     )
-    previous_sampled_at = _find_nearest_sample_time(
-        session=session, target_time=fetched_at - TREND_PERIOD
-    )
-    sample_changes = (
-        SAMPLE_CONTRIBUTIONS.compute_changes(
-            session=session, previous=previous_sampled_at, latest=fetched_at
-        )
-        if previous_sampled_at
-        else {}
-    )
-    return hourly_changes | {key: sample_changes.get(key) for key in PLAYER_COUNT_KEYS}
+    return {key: changes.get(key) for key in PLAYER_COUNT_KEYS}
 
 
 def _find_nearest_sample_time(*, session: Session, target_time: datetime) -> datetime | None:

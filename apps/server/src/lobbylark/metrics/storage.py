@@ -33,28 +33,6 @@ def replace_points(
     upsert_rows(session=session, model=MetricPoint, rows=rows)
 
 
-def store_measured_metric(
-    *,
-    session: Session,
-    key: MetricKey,
-    step: Step,
-    series: Series,
-    since: datetime,
-    latest: datetime,
-    change_pct: float | None,
-    updated_at: datetime,
-) -> None:
-    """Store `series`, which covers the steps from `since` to `latest`, and the latest state."""
-    replace_points(session=session, key=key, step=step, series=series, since=since)
-    state = MetricState(
-        metric_key=key,
-        started_at=latest,
-        change_pct=change_pct,
-        updated_at=updated_at,
-    )
-    store_state(session=session, state=state)
-
-
 def store_state(*, session: Session, state: MetricState) -> None:
     upsert_rows(session=session, model=MetricState, rows=[state.model_dump()])
 
