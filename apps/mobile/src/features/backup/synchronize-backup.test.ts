@@ -11,6 +11,7 @@ import { deleteRecord, saveRecord } from '@/db/records';
 import { friendTable, playSessionTable } from '@/db/schema/profile';
 import { createAccountStore } from '@/features/account/account-store';
 import { startAccountDeletion } from '@/features/account/deletion';
+import { createEntryId, saveEntry } from '@/features/creator/ledger-records';
 import { clearDatabase } from '@/features/data/clear-database';
 import { readUserData } from '@/features/data/user-data';
 
@@ -94,6 +95,20 @@ test('a session that is restored twice counts once', async () => {
   expect((await newPhone.database.read(readUserData)).records.play_session).toMatchObject([
     session,
   ]);
+});
+
+test('two phones that each add January’s sales end with one entry', async () => {
+  const phones = [await createPhone(), await createPhone()];
+  const entry = { month: '2027-01', source: 'sales', amount: 500, isAfterFees: false };
+
+  for (const phone of phones) {
+    await phone.database.write((transaction) =>
+      saveEntry(transaction, { ...entry, id: createEntryId(entry) }),
+    );
+    await synchronizeBackup(phone);
+  }
+
+  expect(decodeBackup(backup.ciphertext, backupKey).records.earning_entry).toMatchObject([entry]);
 });
 
 test('a conflict merges again', async () => {
