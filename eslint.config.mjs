@@ -18,6 +18,20 @@ const PACKAGE_ROOTS = [
   allowTypeImports: true,
 }));
 
+// TypeScript, Node and the browser preview all accept these.
+const GLOBALS_MISSING_ON_PHONES = [
+  'Buffer',
+  'CompressionStream',
+  'crypto',
+  'document',
+  'Intl',
+  'localStorage',
+  'window',
+];
+const METHODS_MISSING_IN_HERMES = ['fromAsync', 'toReversed', 'toSorted', 'toSpliced'].map(
+  (property) => ({ property, message: 'Hermes may lack this method.' }),
+);
+
 const DEV_CODE = {
   group: ['@dev/*', '@test/*', '**/dev/**', '**/test/**', 'mobile-dev', 'mobile-dev/*'],
   message: 'Production code does not import dev tooling or tests.',
@@ -63,6 +77,19 @@ export default defineConfig(
   { files: ['apps/mobile/dev/fakes/**'], rules: { '@typescript-eslint/require-await': 'off' } },
   // Playwright's fixtures destructure their first parameter and call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
+  {
+    files: ['apps/mobile/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_PHONES],
+      'no-restricted-properties': [
+        'error',
+        ...METHODS_MISSING_IN_HERMES,
+        { object: 'Object', property: 'groupBy' },
+        { object: 'Map', property: 'groupBy' },
+      ],
+    },
+  },
   restrictImports(['apps/mobile/index.tsx', 'apps/mobile/src/**'], [DEV_CODE, ROUTES]),
   restrictImports(
     ['apps/mobile/src/{api,components,db,lib,services,theme}/**'],

@@ -2,10 +2,24 @@ import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const PREVIEW_PORT = 8090;
-const SCREENSHOT_VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-  { width: 430, height: 932 },
+
+const STANDARD_DISPLAY = {
+  name: '390',
+  viewport: { width: 390, height: 844 },
+  insets: { top: 47, bottom: 34 },
+  fontScale: 1,
+  isScanned: false,
+};
+const SCREENSHOT_DISPLAYS = [
+  { ...STANDARD_DISPLAY, isScanned: true },
+  {
+    ...STANDARD_DISPLAY,
+    name: '320',
+    viewport: { width: 320, height: 568 },
+    insets: { top: 20, bottom: 0 },
+  },
+  { ...STANDARD_DISPLAY, name: '430', viewport: { width: 430, height: 932 } },
+  { ...STANDARD_DISPLAY, name: 'large-text', fontScale: 2 },
 ];
 
 // Set PREVIEW_URL to test a preview that is already running, in place of a fresh export.
@@ -20,7 +34,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: previewUrl ?? `http://localhost:${PREVIEW_PORT}`,
-    viewport: { width: 390, height: 844 },
+    viewport: STANDARD_DISPLAY.viewport,
     hasTouch: true,
     locale: 'en-US',
     timezoneId: 'UTC',
@@ -39,11 +53,18 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: ['**/screenshots/**', '**/benchmarks/**'] },
-    ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
-      name: `screenshots-${viewport.width}`,
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['**/screenshots/**', '**/benchmarks/**'],
+      metadata: STANDARD_DISPLAY,
+    },
+    { name: 'benchmark', testDir: 'e2e/benchmarks', timeout: 600_000, metadata: STANDARD_DISPLAY },
+    ...SCREENSHOT_DISPLAYS.map((display) => ({
+      name: `screenshots-${display.name}`,
       testDir: 'e2e/screenshots',
-      use: { viewport, deviceScaleFactor: 2 },
+      metadata: display,
+      use: { viewport: display.viewport, deviceScaleFactor: 2 },
     })),
   ],
   webServer: previewUrl

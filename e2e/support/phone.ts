@@ -2,15 +2,20 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 import type { PreviewOptions } from '@dev/preview-handle';
 
+import { emulateDisplay, type Display } from './display';
+
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 /** Longer than any entrance animation or image fade. */
 const SETTLE_TIME_MS = 600;
+// Most first visits unlock an achievement, whose toast would cover the screen.
+const HIDE_ACHIEVEMENT_TOAST = '[data-testid=achievement-toast] { visibility: hidden }';
 
 /** One install of the app, in a browser context of its own. */
 export class Phone {
   constructor(
     readonly page: Page,
     private readonly apiUrl: string,
+    private readonly display: Display = test.info().project.metadata as Display,
   ) {}
 
   /** Applies to every later launch. */
@@ -19,12 +24,13 @@ export class Phone {
       (previewOptions) => {
         globalThis.previewOptions = previewOptions;
       },
-      { apiUrl: this.apiUrl, isPanelHidden: true, ...options },
+      { apiUrl: this.apiUrl, isPanelHidden: true, fontScale: this.display.fontScale, ...options },
     );
   }
 
   /** Starts the app at `path`. A later call is a restart: only stored data survives it. */
   async launch(path = '/'): Promise<void> {
+    if (this.page.url() === 'about:blank') await emulateDisplay(this.page, this.display);
     await this.page.goto(path);
     await this.page.waitForFunction(() => 'preview' in globalThis);
     // The first read resolves once the browser has loaded SQLite and migrated the database.
@@ -82,12 +88,16 @@ export class Phone {
     return this.page.evaluate(() => preview.services.push.delivered);
   }
 
-  /** Saves screenshots/<width>/<name>.png, and fails on a serious accessibility finding. */
-  async captureScreen(name: string): Promise<void> {
+  /** Saves screenshots/<display>/<name>.png, and fails on a serious accessibility finding. */
+  async captureScreen(name: string, { showsAchievement = false } = {}): Promise<void> {
     await this.page.waitForTimeout(SETTLE_TIME_MS);
-    const width = test.info().project.use.viewport?.width ?? 0;
-    await this.page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${width}/${name}.png` });
-    expect.soft(await this.listAccessibilityFindings(), `axe scan of ${name}`).toEqual([]);
+    await this.page.screenshot({
+      path: `${SCREENSHOT_DIRECTORY}/${this.display.name}/${name}.png`,
+      style: showsAchievement ? '' : HIDE_ACHIEVEMENT_TOAST,
+    });
+    if (this.display.isScanned) {
+      expect.soft(await this.listAccessibilityFindings(), `axe scan of ${name}`).toEqual([]);
+    }
   }
 
   private async listAccessibilityFindings(): Promise<string[]> {

@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
 
 import { App } from '@/app-root';
 import { defineAlertTask } from '@/features/alerts/price-check';
@@ -17,6 +17,7 @@ const services = { ...devServices, ...standIns };
 
 if (standIns) {
   standIns.push.permission = options?.pushPermission ?? 'undetermined';
+  Dimensions.get('window').fontScale = options?.fontScale ?? 1;
   globalThis.preview = createPreviewHandle({ ...devServices, ...standIns });
 }
 

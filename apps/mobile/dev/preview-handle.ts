@@ -7,6 +7,7 @@ import type { BrowserStandIns, DevServices } from './dev-services';
 export interface PreviewOptions {
   apiUrl: string;
   isPanelHidden: boolean;
+  fontScale: number;
   pushPermission?: BrowserStandIns['push']['permission'];
 }
 

@@ -1,7 +1,17 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  performAndroidHapticsAsync,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 export function playSelectionHaptic(): void {
-  void selectionAsync();
+  // On Android, selectionAsync drives the vibrator and ignores the user's touch feedback setting.
+  void (Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
+    : selectionAsync());
 }
 
 export function playSuccessHaptic(): void {

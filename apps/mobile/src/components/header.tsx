@@ -73,7 +73,11 @@ export function Header({
             </Text>
           )}
         </Column>
-        {actions}
+        {actions !== undefined && (
+          <Row gap="xs" style={styles.actions}>
+            {actions}
+          </Row>
+        )}
       </Row>
       {children}
     </View>
@@ -147,7 +151,8 @@ const styles = StyleSheet.create({
     backgroundColor: applyAlpha(colors.white, 0.12),
   },
   // Pushes wide actions onto a line of their own.
-  wideTitle: { minWidth: '76%' },
+  wideTitle: { minWidth: 190 },
+  actions: { marginLeft: 'auto' },
   titleRow: { minHeight: MIN_TOUCH_SIZE },
   backButton: {
     alignItems: 'center',

@@ -1,13 +1,16 @@
 import type trophy from '@iconify-icons/game-icons/trophy';
 import type { LucideIcon } from 'lucide-react-native';
 import { View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '@/theme/tokens';
 
 /** The default export of a `@iconify-icons/game-icons/<name>` module. */
 export type Art = typeof trophy;
 export type IconSource = LucideIcon | Art;
+
+/** The body of each game-icons module is one path. Parsing it as XML would slow down lists. */
+const PATH_DATA = / d="([^"]+)"/;
 
 interface IconProps {
   icon: IconSource;
@@ -20,12 +23,9 @@ export function Icon({ icon: Source, size = 20, color = colors.text }: IconProps
   return (
     <View aria-hidden>
       {'body' in Source ? (
-        <SvgXml
-          xml={`<svg viewBox="0 0 512 512">${Source.body}</svg>`}
-          width={size}
-          height={size}
-          color={color}
-        />
+        <Svg viewBox="0 0 512 512" width={size} height={size}>
+          <Path d={PATH_DATA.exec(Source.body)?.[1]} fill={color} />
+        </Svg>
       ) : (
         <Source size={size} color={color} strokeWidth={2.2} />
       )}

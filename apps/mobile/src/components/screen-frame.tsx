@@ -4,7 +4,7 @@ import { RefreshControl, StyleSheet, View, type ScrollViewProps } from 'react-na
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { applyAlpha, BORDER_WIDTH, colors, radii, spacing } from '@/theme/tokens';
+import { BORDER_WIDTH, colors, radii, spacing } from '@/theme/tokens';
 
 const BOTTOM_BAR_RADIUS = radii.xl;
 
@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     top: 0,
     right: 0,
     left: 0,
-    backgroundColor: applyAlpha(colors.background, 0.94),
+    backgroundColor: colors.background,
   },
   // The content scrolls on behind the bar's rounded corners.
   bottomBarFrame: { marginTop: -BOTTOM_BAR_RADIUS },

@@ -15,7 +15,7 @@ import { Card } from './card';
 import { Chip } from './chip';
 import { playErrorHaptic, playSuccessHaptic } from './haptics';
 import type { IconSource } from './icon';
-import { Column } from './stack';
+import { Column, Row } from './stack';
 import { Text } from './text';
 import { useIsLargeText } from './use-is-large-text';
 
@@ -98,6 +98,7 @@ function ToastCard({ kind, title, message, icon, badge, action }: ToastContent) 
 
   return (
     <Card
+      testID={`${kind}-toast`}
       layout={isLargeText ? 'column' : 'row'}
       borderColor={color}
       style={[styles.card, !action && styles.passiveCard]}
@@ -107,7 +108,11 @@ function ToastCard({ kind, title, message, icon, badge, action }: ToastContent) 
         <Text variant="bodyStrong">{title}</Text>
         {message !== undefined && <Text variant="caption">{message}</Text>}
       </Column>
-      {badge !== undefined && <Chip label={badge} color={color} />}
+      {badge !== undefined && (
+        <Row>
+          <Chip label={badge} color={color} />
+        </Row>
+      )}
       {action && (
         <Button
           label={action.label}
