@@ -5,6 +5,7 @@ export const SERVER_MODES = ['normal', 'slow', 'failing'] as const;
 export interface DevServerState {
   serverMode: (typeof SERVER_MODES)[number];
   lastSignInCode: string | null;
+  clockOffsetSeconds: number;
 }
 
 /** The routes that only the server's dev entry point has. */

@@ -1,6 +1,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { addSeconds } from 'date-fns/addSeconds';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
@@ -66,6 +67,16 @@ function PanelContent({ services, fakePush, onClose }: DevPanelProps & { onClose
 export function DevPanel({ services, fakePush }: DevPanelProps) {
   const [isOpen, setIsOpen] = useState(false);
   const closePanel = () => setIsOpen(false);
+
+  // The dev server keeps a moved clock across a reload of the app, so the app follows it.
+  useEffect(() => {
+    createDevApi(services.apiUrl)
+      .getState()
+      .then(
+        (state) => services.clock.setNow(addSeconds(new Date(), state.clockOffsetSeconds)),
+        () => undefined,
+      );
+  }, [services]);
 
   return (
     <ServicesContext value={services}>
