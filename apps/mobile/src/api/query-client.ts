@@ -1,6 +1,10 @@
-import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
+import {
+  experimental_createQueryPersister,
+  type PersistedQuery,
+} from '@tanstack/query-persist-client-core';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
+import type { ZodType } from 'zod';
 
 import type { Database } from '@/db/database';
 import { LOCAL_QUERY_KEY } from '@/db/local-queries';
@@ -8,7 +12,12 @@ import { createQueryCacheStorage } from '@/db/query-cache-storage';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: { tables?: readonly Table[] };
+    queryMeta: {
+      /** A write to one of these tables invalidates the query. */
+      tables?: readonly Table[];
+      /** Every server query sets this. Cached data that does not match it is discarded. */
+      schema?: ZodType;
+    };
     /** Set `handlesError` when the screen shows the failure itself. */
     mutationMeta: { handlesError?: boolean };
   }
@@ -19,8 +28,13 @@ export const SERVER_QUERY_KEY = 'server';
 
 const SERVER_STALE_TIME_MS = 60_000;
 const SERVER_REFETCH_INTERVAL_MS = 10 * 60_000;
-/** Change this when a release cannot render responses that an earlier release cached. */
-const CACHE_FORMAT_VERSION = '1';
+
+/** Throws for a damaged entry, or one in an earlier release's format, which the persister then deletes. */
+function parseCacheEntry(queryClient: QueryClient, json: string): PersistedQuery {
+  const entry = JSON.parse(json) as PersistedQuery;
+  queryClient.getQueryCache().get(entry.queryHash)?.meta?.schema?.parse(entry.state.data);
+  return entry;
+}
 
 export function createQueryClient(
   database: Database,
@@ -41,7 +55,7 @@ export function createQueryClient(
 
   const { persisterFn } = experimental_createQueryPersister({
     storage: createQueryCacheStorage(database),
-    buster: CACHE_FORMAT_VERSION,
+    deserialize: (json) => parseCacheEntry(queryClient, json),
     maxAge: Infinity,
     refetchOnRestore: 'always',
   });

@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
 import { getGame, listGames } from '@/api/generated/sdk.gen';
+import { zGameDetail, zGameList } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';
 import { useServices } from '@/services/services-context';
 
@@ -9,6 +10,7 @@ export function getGameListOptions(api: ApiClient) {
   return queryOptions({
     queryKey: [SERVER_QUERY_KEY, 'games', 'list'],
     queryFn: async () => (await listGames({ client: api })).data,
+    meta: { schema: zGameList },
   });
 }
 
@@ -16,6 +18,7 @@ export function getGameDetailOptions(api: ApiClient, universeId: string) {
   return queryOptions({
     queryKey: [SERVER_QUERY_KEY, 'games', 'detail', universeId],
     queryFn: async () => (await getGame({ client: api, path: { universeId } })).data,
+    meta: { schema: zGameDetail },
   });
 }
 

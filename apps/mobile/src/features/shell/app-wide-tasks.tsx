@@ -10,12 +10,12 @@ import { useHasPlus } from '@/features/plus/plus-queries';
 import { useWeeklyReports } from '@/features/reports/use-weekly-reports';
 import { PlayReturnPrompt } from '@/features/sessions/play-return-prompt';
 
-import { useLaunchPrefetch } from './use-launch-prefetch';
+import { useListPrefetch } from './use-list-prefetch';
 import { useNotificationTaps } from './use-notification-taps';
 
 /** Runs the work that belongs to no screen, for as long as the app is open. */
 export function AppWideTasks() {
-  useLaunchPrefetch();
+  useListPrefetch();
   useNotificationTaps();
   useLiveUpdates();
   usePriceAlerts();
