@@ -50,7 +50,7 @@ test('Missions with all seven done', async ({ phone, page }) => {
   await phone.seedRecords({ mission_state: buildMissionStates(today, MISSION_IDS.slice(0, -1)) });
   await page.getByRole('button', { name: 'Check in today' }).click();
   await expect(page.getByText('Doubled!')).toBeVisible();
-  await phone.captureScreen('missions-complete');
+  await phone.captureScreen('missions-complete', { showsAchievement: true });
 });
 
 test('Offers', async ({ phone, page }) => {
@@ -115,5 +115,5 @@ test('Achievements', async ({ phone, page }) => {
   const today = await getPastDate(page, 0);
   await phone.seedRecords({ activity: buildActivity(today, 'creator_opened', 1) });
   await expect(page.getByText('Achievement unlocked')).toBeVisible();
-  await phone.captureScreen('achievements-unlock');
+  await phone.captureScreen('achievements-unlock', { showsAchievement: true });
 });

@@ -101,4 +101,6 @@ export const coachAdviceType = defineRecordType({
     path: ['body'],
   }),
   label: 'Picks and reports',
+  // Two phones can each build a week's report, and the later one may have seen fewer sessions.
+  getMergePriority: ({ body }) => ('sessionCount' in body ? body.sessionCount : 0),
 });

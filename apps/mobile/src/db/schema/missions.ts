@@ -13,7 +13,11 @@ export const MISSION_IDS = [
   'log',
 ] as const;
 
-/** `id` is `date:missionId`, so a date pays each mission once. */
+/** The primary key makes a date pay each mission once. */
+export function createMissionStateId(date: string, missionId: string): string {
+  return `${date}:${missionId}`;
+}
+
 export const missionStateTable = sqliteTable('mission_state', {
   ...recordColumns,
   date: text().notNull(),
@@ -24,7 +28,12 @@ export const missionStateTable = sqliteTable('mission_state', {
 
 export const missionStateType = defineRecordType({
   table: missionStateTable,
-  schema: createSelectSchema(missionStateTable, { date: localDateSchema }),
+  schema: createSelectSchema(missionStateTable, {
+    date: localDateSchema,
+    coins: (coins) => coins.nonnegative(),
+  }).refine(({ id, date, missionId }) => id === createMissionStateId(date, missionId), {
+    path: ['id'],
+  }),
   label: 'Missions',
   getMergePriority: (mission) => Number(mission.done),
 });

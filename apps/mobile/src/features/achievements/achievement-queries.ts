@@ -4,7 +4,7 @@ import { useOperatorConfig } from '@/features/config/use-operator-config';
 import { useToday } from '@/services/use-time';
 
 import { calculateLevel, type Level } from './levels';
-import { METRIC_TABLES, readMetricValues } from './progress-metrics';
+import { METRIC_KEYS, METRIC_TABLES, readMetricValues } from './progress-metrics';
 import { listSupportedAchievements, readUnlockTimes, type SupportedAchievement } from './unlocks';
 
 export interface AchievementSummary extends Level {
@@ -43,7 +43,7 @@ export function useAchievementProgress() {
     tables: [achievementUnlockTable, ...METRIC_TABLES],
     read: async (orm) => ({
       unlockTimes: await readUnlockTimes(orm),
-      values: await readMetricValues(orm, today),
+      values: await readMetricValues(orm, METRIC_KEYS, today),
     }),
   });
   const entries =

@@ -7,14 +7,15 @@ import { EmptyState } from '@/components/empty-state';
 import { FilterChips } from '@/components/filter-chips';
 import { Header } from '@/components/header';
 import { ListScreen } from '@/components/list-screen';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import type { Option } from '@/components/option';
-import { Skeleton, SkeletonCard } from '@/components/skeleton';
+import { SkeletonCard } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { useIsLargeText } from '@/components/use-is-large-text';
-import { LocalReadError } from '@/features/missions/local-read-error';
 
 import { AchievementCard } from './achievement-card';
 import { useAchievementProgress, useAchievementSummary } from './achievement-queries';
+import { NextUnlock } from './next-unlock';
 import { XpBar } from './xp-bar';
 
 type CategoryFilter = AchievementCategory | 'all';
@@ -53,37 +54,38 @@ function GridSkeleton() {
       <SkeletonCard />
     </Column>
   );
-  return (
-    <Skeleton label="Loading achievements">
-      {[0, 1, 2].map((rowIndex) => (
-        <Row key={rowIndex}>
-          {cell}
-          {cell}
-        </Row>
-      ))}
-    </Skeleton>
-  );
+  return [0, 1, 2].map((rowIndex) => (
+    <Row key={rowIndex}>
+      {cell}
+      {cell}
+    </Row>
+  ));
 }
 
 export function AchievementsScreen() {
   const [category, setCategory] = useState<CategoryFilter>('all');
-  const { entries, isError, refetch } = useAchievementProgress();
+  const { entries, ...query } = useAchievementProgress();
   const isLargeText = useIsLargeText();
-
-  function renderEmptyState() {
-    if (isError) return <LocalReadError onRetry={refetch} />;
-    if (!entries) return <GridSkeleton />;
-    return <EmptyState icon={trophy} title="Nothing here yet" message="Try another category." />;
-  }
+  const visibleEntries = entries?.filter(
+    (entry) => category === 'all' || entry.category === category,
+  );
 
   return (
     <ListScreen
       header={<AchievementsHeader />}
-      data={entries?.filter((entry) => category === 'all' || entry.category === category)}
+      data={visibleEntries}
       numColumns={isLargeText ? 1 : 2}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <AchievementCard achievement={item} />}
-      empty={renderEmptyState()}
+      empty={
+        entries ? (
+          <EmptyState icon={trophy} title="Nothing here yet" message="Try another category." />
+        ) : (
+          <LocalQueryFallback query={query}>
+            <GridSkeleton />
+          </LocalQueryFallback>
+        )
+      }
     >
       <FilterChips
         label="Category"
@@ -91,6 +93,7 @@ export function AchievementsScreen() {
         value={category}
         onChange={setCategory}
       />
+      {visibleEntries && <NextUnlock entries={visibleEntries} />}
     </ListScreen>
   );
 }

@@ -1,15 +1,11 @@
 import { calculateLevel } from './levels';
 
 test.each([
-  [0, 0, 10],
-  [10, 1, 40],
-  [39, 1, 40],
-  [40, 2, 90],
-  [425, 6, 490],
-])('%d XP is level %d, and the next level needs %d', (xp, level, nextLevelXp) => {
-  expect(calculateLevel(xp)).toMatchObject({ level, nextLevelXp });
-});
-
-test('the fraction measures the way through the current level', () => {
-  expect(calculateLevel(425).fraction).toBe(0.5);
+  [0, 0, 0, 10],
+  [10, 1, 0, 30],
+  [39, 1, 29, 30],
+  [40, 2, 0, 50],
+  [425, 6, 65, 130],
+])('%d XP is level %d, with %d of %d XP to the next', (totalXp, level, levelXp, levelGoalXp) => {
+  expect(calculateLevel(totalXp)).toEqual({ level, totalXp, levelXp, levelGoalXp });
 });

@@ -2,15 +2,16 @@ const XP_PER_LEVEL_SQUARED = 10;
 
 export interface Level {
   level: number;
-  xp: number;
-  nextLevelXp: number;
-  /** The share of the way from this level to the next, from 0 to 1. */
-  fraction: number;
+  totalXp: number;
+  /** The XP earned since `level` was reached. */
+  levelXp: number;
+  /** The value of `levelXp` at which the next level starts. */
+  levelGoalXp: number;
 }
 
-export function calculateLevel(xp: number): Level {
-  const level = Math.floor(Math.sqrt(xp / XP_PER_LEVEL_SQUARED));
-  const levelXp = XP_PER_LEVEL_SQUARED * level ** 2;
-  const nextLevelXp = XP_PER_LEVEL_SQUARED * (level + 1) ** 2;
-  return { level, xp, nextLevelXp, fraction: (xp - levelXp) / (nextLevelXp - levelXp) };
+export function calculateLevel(totalXp: number): Level {
+  const level = Math.floor(Math.sqrt(totalXp / XP_PER_LEVEL_SQUARED));
+  const startXp = XP_PER_LEVEL_SQUARED * level ** 2;
+  const endXp = XP_PER_LEVEL_SQUARED * (level + 1) ** 2;
+  return { level, totalXp, levelXp: totalXp - startXp, levelGoalXp: endXp - startXp };
 }

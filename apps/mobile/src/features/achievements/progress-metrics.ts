@@ -69,28 +69,52 @@ const WALLET_FIELDS = {
   coin_count: 'coins',
 } as const satisfies Record<string, keyof Wallet>;
 
-export type MetricKey = keyof typeof AGGREGATES | keyof typeof WALLET_FIELDS;
+type AggregateKey = keyof typeof AGGREGATES;
+type WalletKey = keyof typeof WALLET_FIELDS;
+export type MetricKey = AggregateKey | WalletKey;
 
-const METRIC_KEYS = new Set([...Object.keys(AGGREGATES), ...Object.keys(WALLET_FIELDS)]);
-
-export const METRIC_TABLES = [
-  ...new Set([missionStateTable, ...Object.values(AGGREGATES).map(({ table }) => table)]),
-];
+export const METRIC_KEYS = Object.keys({ ...AGGREGATES, ...WALLET_FIELDS }) as MetricKey[];
 
 export function isMetricKey(key: string): key is MetricKey {
-  return METRIC_KEYS.has(key);
+  return METRIC_KEYS.some((metricKey) => metricKey === key);
 }
 
-export async function readMetricValues(orm: Orm, today: LocalDate): Promise<Map<string, number>> {
-  const aggregates = Object.entries<Aggregate>(AGGREGATES);
+function isWalletKey(key: MetricKey): key is WalletKey {
+  return key in WALLET_FIELDS;
+}
+
+export function getMetricTable(key: MetricKey): SQLiteTable {
+  return isWalletKey(key) ? missionStateTable : AGGREGATES[key].table;
+}
+
+export const METRIC_TABLES = [...new Set(METRIC_KEYS.map(getMetricTable))];
+
+async function readAggregates(orm: Orm, keys: readonly AggregateKey[]) {
+  if (keys.length === 0) return [];
   // One statement with a subquery for each aggregate, to cross the native bridge once.
-  const subqueries = aggregates.map(([, { table, value, filter }]) =>
-    orm.select({ value }).from(table).where(filter),
-  );
+  const subqueries = keys.map((key) => {
+    const { table, value, filter }: Aggregate = AGGREGATES[key];
+    return orm.select({ value }).from(table).where(filter);
+  });
   const [row] = await orm.values<number[]>(sql`select ${sql.join(subqueries, sql`, `)}`);
+  return keys.map((key, index) => [key, row?.[index] ?? 0] as const);
+}
+
+async function readWalletFields(orm: Orm, keys: readonly WalletKey[], today: LocalDate) {
+  if (keys.length === 0) return [];
   const wallet = calculateWallet(await readMissionDays(orm), today);
-  return new Map([
-    ...aggregates.map(([key], index) => [key, row?.[index] ?? 0] as const),
-    ...Object.entries(WALLET_FIELDS).map(([key, field]) => [key, wallet[field]] as const),
+  return keys.map((key) => [key, wallet[WALLET_FIELDS[key]]] as const);
+}
+
+export async function readMetricValues(
+  orm: Orm,
+  keys: readonly MetricKey[],
+  today: LocalDate,
+): Promise<Map<MetricKey, number>> {
+  const uniqueKeys = [...new Set(keys)];
+  const aggregateKeys = uniqueKeys.filter((key): key is AggregateKey => !isWalletKey(key));
+  return new Map<MetricKey, number>([
+    ...(await readAggregates(orm, aggregateKeys)),
+    ...(await readWalletFields(orm, uniqueKeys.filter(isWalletKey), today)),
   ]);
 }

@@ -18,6 +18,8 @@ import { EARNING_SOURCES, earningEntryTable } from '@/db/schema/creator';
 import { savedGameTable } from '@/db/schema/games';
 import { friendTable, playSessionTable } from '@/db/schema/profile';
 import { DEFAULT_CONFIG } from '@/features/config/use-operator-config';
+import { mergeUserData } from '@/features/data/merge';
+import { readUserData } from '@/features/data/user-data';
 import { fetchReferralSummary } from '@/features/invite/referral-queries';
 import { flushOfferQueue } from '@/features/missions/offer-queue';
 import { checkIn, settleActivity } from '@/features/missions/payouts';
@@ -46,7 +48,7 @@ function addFriend(transaction: Transaction, name: string) {
 
 /** Adds one of each record that a user makes: a 10-minute session, and earnings of 0. */
 async function addDailyRecords(transaction: Transaction, dayIndex: number) {
-  const id = String(dayIndex);
+  const id = String(dayIndex + 1);
   const time = transaction.now.toISOString();
   const genre = GENRES[dayIndex % GENRES.length] ?? 'Other';
   const date = formatLocalDate(transaction.now);
@@ -110,6 +112,28 @@ test('an unlock stays after its records are deleted', async () => {
   await unlockIds();
 
   expect([...(await services.database.read(readUnlockTimes)).keys()]).toEqual(['buddy']);
+});
+
+test('only the metrics of the changed tables are computed', async () => {
+  await addActivity(services, 'game_opened');
+  await services.database.write((transaction) => addFriend(transaction, 'Sam'));
+
+  const achievements = await services.database.write((transaction) =>
+    unlockAchievements(transaction, DEFAULT_CONFIG.achievements, [friendTable]),
+  );
+
+  expect(achievements).toMatchObject([{ id: 'buddy' }]);
+});
+
+test('restored achievements do not unlock again', async () => {
+  await addActivity(services, 'game_opened', 25);
+  await unlockIds();
+  const backup = await services.database.read(readUserData);
+  services = await createTestServices();
+
+  await services.database.write((transaction) => mergeUserData(transaction, backup));
+
+  expect(await unlockIds()).toEqual([]);
 });
 
 test('an achievement with an unknown metric is skipped', async () => {

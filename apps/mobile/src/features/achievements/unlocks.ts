@@ -1,10 +1,18 @@
+import type { Table } from 'drizzle-orm';
+
 import type { Achievement } from '@/api/generated/types.gen';
 import type { Orm, Transaction } from '@/db/database';
 import { saveRecord } from '@/db/records';
 import { achievementUnlockTable } from '@/db/schema/missions';
 import { formatLocalDate } from '@/lib/dates';
 
-import { isMetricKey, readMetricValues, type MetricKey } from './progress-metrics';
+import {
+  getMetricTable,
+  isMetricKey,
+  METRIC_TABLES,
+  readMetricValues,
+  type MetricKey,
+} from './progress-metrics';
 
 export type SupportedAchievement = Achievement & { progressMetricKey: MetricKey };
 
@@ -23,17 +31,25 @@ export async function readUnlockTimes(orm: Orm): Promise<Map<string, string>> {
   return new Map(unlocks.map(({ id, unlockedAt }) => [id, unlockedAt]));
 }
 
-/** Stores and returns the achievements that have newly reached their goal. */
+/**
+ * Stores and returns the achievements that have newly reached their goal.
+ * Computes only the metrics that read `changedTables` and still have a locked achievement.
+ */
 export async function unlockAchievements(
   transaction: Transaction,
   catalogue: readonly Achievement[],
+  changedTables: readonly Table[] = METRIC_TABLES,
 ): Promise<SupportedAchievement[]> {
   const { orm, now } = transaction;
   const unlockTimes = await readUnlockTimes(orm);
-  const values = await readMetricValues(orm, formatLocalDate(now));
-  const reachedAchievements = listSupportedAchievements(catalogue).filter(
-    ({ id, goal, progressMetricKey }) =>
-      !unlockTimes.has(id) && (values.get(progressMetricKey) ?? 0) >= goal,
+  const candidates = listSupportedAchievements(catalogue).filter(
+    ({ id, progressMetricKey }) =>
+      !unlockTimes.has(id) && changedTables.includes(getMetricTable(progressMetricKey)),
+  );
+  const keys = candidates.map(({ progressMetricKey }) => progressMetricKey);
+  const values = await readMetricValues(orm, keys, formatLocalDate(now));
+  const reachedAchievements = candidates.filter(
+    ({ goal, progressMetricKey }) => (values.get(progressMetricKey) ?? 0) >= goal,
   );
   for (const { id } of reachedAchievements) {
     await saveRecord(transaction, achievementUnlockTable, { id, unlockedAt: now.toISOString() });

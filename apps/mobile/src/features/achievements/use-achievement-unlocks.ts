@@ -45,7 +45,8 @@ export function useAchievementUnlocks(): void {
   const services = useServices();
   useDerivedWrite({
     tables: METRIC_TABLES,
-    write: (transaction, config) => unlockAchievements(transaction, config.achievements),
+    write: (transaction, config, changedTables) =>
+      unlockAchievements(transaction, config.achievements, changedTables),
     onSuccess: (achievements) => announceUnlocks(services, achievements),
   });
 }

@@ -6,9 +6,9 @@ import { colors } from '@/theme/tokens';
 
 import type { AchievementSummary } from './achievement-queries';
 
-/** The way to the next level, for a gradient header. */
+/** The progress within the current level, for a gradient header. */
 export function XpBar({ summary }: { summary: AchievementSummary }) {
-  const { level, xp, nextLevelXp, fraction, unlockedCount, totalCount } = summary;
+  const { level, totalXp, levelXp, levelGoalXp, unlockedCount, totalCount } = summary;
   const isComplete = unlockedCount === totalCount;
   const label = isComplete ? 'Everything unlocked' : `XP to level ${level + 1}`;
 
@@ -19,10 +19,10 @@ export function XpBar({ summary }: { summary: AchievementSummary }) {
           {label}
         </Text>
         <Text variant="label" color={colors.white}>
-          {`${formatInteger(xp)} ${isComplete ? 'XP' : `/ ${formatInteger(nextLevelXp)}`}`}
+          {isComplete ? `${formatInteger(totalXp)} XP` : `${levelXp} / ${levelGoalXp}`}
         </Text>
       </Row>
-      <ProgressBar isOnGradient progress={isComplete ? 1 : fraction} label={label} />
+      <ProgressBar isOnGradient progress={isComplete ? 1 : levelXp / levelGoalXp} label={label} />
     </Column>
   );
 }

@@ -1,10 +1,10 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 
-import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { Screen } from '@/components/screen';
-import { Skeleton, SkeletonCard } from '@/components/skeleton';
+import { SkeletonCard } from '@/components/skeleton';
 import { useShareView } from '@/components/use-share-view';
 import { WeeklyReportSection } from '@/features/reports/weekly-report-section';
 
@@ -35,16 +35,10 @@ export function CoachScreen() {
 
   return (
     <Screen header={header}>
-      {profileQuery.isPending && (
-        <Skeleton>
+      {profile === undefined && (
+        <LocalQueryFallback query={profileQuery}>
           <SkeletonCard contentHeight={230} />
-        </Skeleton>
-      )}
-      {profileQuery.isLoadingError && (
-        <ErrorState
-          message="Your profile didn’t open."
-          onRetry={() => void profileQuery.refetch()}
-        />
+        </LocalQueryFallback>
       )}
       {profile === null && <QuizInvitation />}
       {profile && (

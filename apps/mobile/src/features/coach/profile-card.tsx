@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TextButton } from '@/components/text-button';
 import { colors, radii, spacing } from '@/theme/tokens';
@@ -32,12 +32,12 @@ export function ProfileCard({ profile, chartRef }: ProfileCardProps) {
       <View ref={chartRef} collapsable={false} style={styles.chart}>
         <RadarChart profile={profile} />
         {/* Names the app in the shared image. */}
-        <Row aria-hidden gap="xs" style={styles.wordmark}>
+        <Column aria-hidden style={styles.wordmark}>
           <Icon icon={Bird} size={14} color={colors.textMuted} />
           <Text variant="small" allowFontScaling={false}>
             Lobbylark
           </Text>
-        </Row>
+        </Column>
       </View>
       <Row isSpaceBetween isWrapping style={styles.actions}>
         <TextButton
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.lg,
     backgroundColor: colors.surface,
   },
-  wordmark: { position: 'absolute', top: spacing.md, left: spacing.md },
+  wordmark: { position: 'absolute', top: spacing.md, left: spacing.md, alignItems: 'center' },
   actions: {
     rowGap: 0,
     paddingHorizontal: spacing.md,

@@ -2,9 +2,10 @@ import owl from '@iconify-icons/game-icons/owl';
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Chip } from '@/components/chip';
+import { ArtToken } from '@/components/art-token';
 import { EmptyState } from '@/components/empty-state';
-import { Row } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
+import { Text } from '@/components/text';
 import { QUESTION_COUNT } from '@/db/schema/coach';
 
 import { DIMENSION_DETAILS } from './dimension-details';
@@ -19,9 +20,12 @@ export function QuizInvitation() {
       message={`Answer ${QUESTION_COUNT} quick questions to see your play style and get three game picks a day.`}
       action={{ label: 'Start the quiz', onPress: () => router.push('/quiz') }}
     >
-      <Row isWrapping gap="xs" style={styles.dimensions}>
-        {Object.values(DIMENSION_DETAILS).map(({ label, color }) => (
-          <Chip key={label} label={label} color={color} />
+      <Row isWrapping gap="md" style={styles.dimensions}>
+        {Object.values(DIMENSION_DETAILS).map(({ label, color, icon }) => (
+          <Column key={label} gap="xs" style={styles.dimension}>
+            <ArtToken icon={icon} color={color} size={40} />
+            <Text variant="small">{label}</Text>
+          </Column>
         ))}
       </Row>
     </EmptyState>
@@ -30,4 +34,5 @@ export function QuizInvitation() {
 
 const styles = StyleSheet.create({
   dimensions: { justifyContent: 'center' },
+  dimension: { alignItems: 'center' },
 });

@@ -24,6 +24,7 @@ export function useRestoredOperatorConfig(): OperatorConfig | undefined {
       }
       return (await getOperatorConfig({ client: api, signal })).data;
     },
+    meta: { schema: zOperatorConfig },
   }).data;
 }
 

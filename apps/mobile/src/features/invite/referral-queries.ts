@@ -1,7 +1,10 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { countDistinct, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
 
 import { getReferralSummary, redeemReferral } from '@/api/generated/sdk.gen';
+import type { ReferralSummary } from '@/api/generated/types.gen';
+import { zReferralSummary } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';
 import { recordActivity } from '@/db/activity';
 import type { Transaction } from '@/db/database';
@@ -10,14 +13,26 @@ import { requestAsInstall } from '@/features/install/install-token';
 import type { Services } from '@/services/services';
 import { useServices } from '@/services/services-context';
 
-/** Keeps one activity row for each referral, since achievements read only local records. */
-async function recordReferrals(transaction: Transaction, completedCount: number): Promise<void> {
-  const [row] = await transaction.orm
-    .select({ recordedCount: countDistinct(activityTable.subjectId) })
+const cachedSummarySchema = zReferralSummary.extend({ fetchedAt: z.iso.datetime() });
+
+/**
+ * Keeps one activity row for each referral, since achievements read only local records.
+ * `subjectId` includes the code, because restored rows can belong to another install.
+ */
+async function recordReferrals(
+  transaction: Transaction,
+  { referralCode, completedCount }: ReferralSummary,
+): Promise<void> {
+  const rows = await transaction.orm
+    .select({ subjectId: activityTable.subjectId })
     .from(activityTable)
     .where(eq(activityTable.kind, 'referral_completed'));
-  for (let index = row?.recordedCount ?? 0; index < completedCount; index += 1) {
-    await recordActivity(transaction, { kind: 'referral_completed', subjectId: String(index) });
+  const recordedIds = new Set(rows.map((row) => row.subjectId));
+  for (let index = 0; index < completedCount; index += 1) {
+    const subjectId = `${referralCode}:${index}`;
+    if (!recordedIds.has(subjectId)) {
+      await recordActivity(transaction, { kind: 'referral_completed', subjectId });
+    }
   }
 }
 
@@ -25,7 +40,7 @@ export async function fetchReferralSummary(services: Services, signal?: AbortSig
   const { data } = await requestAsInstall(services, (options) =>
     getReferralSummary({ ...options, signal }),
   );
-  await services.database.write((transaction) => recordReferrals(transaction, data.completedCount));
+  await services.database.write((transaction) => recordReferrals(transaction, data));
   return { ...data, fetchedAt: services.clock.getNow().toISOString() };
 }
 
@@ -33,6 +48,7 @@ function getReferralSummaryOptions(services: Services) {
   return queryOptions({
     queryKey: [SERVER_QUERY_KEY, 'referral-summary'],
     queryFn: ({ signal }) => fetchReferralSummary(services, signal),
+    meta: { schema: cachedSummarySchema },
   });
 }
 

@@ -54,6 +54,15 @@ describe('Missions', () => {
     expect(await card.findByLabelText('Done')).toBeOnTheScreen();
   });
 
+  test('simultaneous payouts share one toast', async () => {
+    await addActivity(services, 'session_logged');
+    await addActivity(services, 'game_opened', 3);
+
+    renderApp('/missions', services);
+
+    expect(await screen.findByText('2 missions done')).toBeOnTheScreen();
+  });
+
   test('the seventh mission shows the doubled total', async () => {
     serveInstallRoutes(services);
     await addAllMissionActivity(services);
@@ -213,6 +222,15 @@ describe('Achievements', () => {
 
     expect(await screen.findByText('Buddy')).toBeOnTheScreen();
     expect(screen.queryByText('First Look')).not.toBeOnTheScreen();
+  });
+
+  test('"Next up" names the achievement nearest to its goal', async () => {
+    await addActivity(services, 'metric_opened', 4);
+
+    renderApp('/achievements', services);
+
+    await screen.findByText('1 of 66 unlocked');
+    expect(await screen.findByText('Next up: Chart Reader')).toBeOnTheScreen();
   });
 
   test('simultaneous unlocks make one notification', async () => {

@@ -1,30 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, useIsFocused, type Href } from 'expo-router';
 import Trophy from 'lucide-react-native/icons/trophy';
+import { useState } from 'react';
 
 import type { MissionId } from '@/api/generated/types.gen';
 import { Celebration } from '@/components/celebration';
 import { Header } from '@/components/header';
 import { IconButton } from '@/components/icon-button';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
+import { NotificationPrompt } from '@/components/notification-prompt';
 import { Screen } from '@/components/screen';
-import { Skeleton, SkeletonCard, SkeletonRows } from '@/components/skeleton';
+import { SkeletonCard, SkeletonRows } from '@/components/skeleton';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useIsLargeText } from '@/components/use-is-large-text';
+import { useSettings } from '@/db/settings';
 import { useOperatorConfig } from '@/features/config/use-operator-config';
 import { useGameList } from '@/features/games/game-queries';
 import { openGame } from '@/features/games/open-game';
+import type { LocalDate } from '@/lib/dates';
 import { useServices } from '@/services/services-context';
 import { useNow, useToday } from '@/services/use-time';
 
 import { announcePayouts } from './announce-payouts';
-import { LocalReadError } from './local-read-error';
 import { MissionCard } from './mission-card';
 import { MissionLinks } from './mission-links';
 import { useDayRecords, useMissionDays, useWallet } from './mission-queries';
 import { MultiplierBanner } from './multiplier-banner';
 import { checkIn } from './payouts';
-import { ReminderPrompt } from './reminder-prompt';
 import { formatTimeUntilReset } from './reset-countdown';
 import { StreakCard } from './streak-card';
 import { isFullDay } from './wallet';
@@ -72,6 +75,7 @@ function MissionsContent() {
   const config = useOperatorConfig();
   const today = useToday();
   const wallet = useWallet();
+  const { missionReminderNotifications } = useSettings();
   const daysQuery = useMissionDays();
   const recordsQuery = useDayRecords(today);
   const topGame = useGameList().data?.games[0];
@@ -86,19 +90,14 @@ function MissionsContent() {
     else router.navigate(ROUTES_BY_MISSION_ID[id]);
   }
 
-  if (daysQuery.isError || recordsQuery.isError) {
-    return (
-      <LocalReadError onRetry={() => Promise.all([daysQuery.refetch(), recordsQuery.refetch()])} />
-    );
-  }
   const days = daysQuery.data;
   const records = recordsQuery.data;
   if (!wallet || !days || !records) {
     return (
-      <Skeleton label="Loading missions">
+      <LocalQueryFallback query={days ? recordsQuery : daysQuery}>
         <SkeletonCard />
         <SkeletonRows />
-      </Skeleton>
+      </LocalQueryFallback>
     );
   }
   return (
@@ -118,7 +117,11 @@ function MissionsContent() {
           onStart={() => startMission(mission.id)}
         />
       ))}
-      {wallet.streak > 0 && <ReminderPrompt />}
+      <NotificationPrompt
+        isEnabled={missionReminderNotifications && wallet.streak > 0}
+        title="Daily reminder"
+        message="Keep your streak going"
+      />
       <MissionLinks />
       <Text variant="caption" align="center">
         Coins are just for fun. They have no cash value and can’t be swapped for anything.
@@ -131,13 +134,16 @@ export function MissionsScreen() {
   const today = useToday();
   const isFocused = useIsFocused();
   const isTodayFull = useMissionDays().data?.some((day) => day.date === today && isFullDay(day));
+  // The confetti waits until this tab is visible, and does not replay on each return to it.
+  const [celebratedDate, setCelebratedDate] = useState<LocalDate>();
+  if (isTodayFull && isFocused && celebratedDate !== today) setCelebratedDate(today);
 
   return (
     <>
       <Screen header={<MissionsHeader />}>
         <MissionsContent />
       </Screen>
-      {isTodayFull && isFocused && <Celebration />}
+      {celebratedDate === today && <Celebration />}
     </>
   );
 }

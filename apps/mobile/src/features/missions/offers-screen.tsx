@@ -7,8 +7,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Banner } from '@/components/banner';
 import { EmptyState } from '@/components/empty-state';
 import { Header } from '@/components/header';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { Screen } from '@/components/screen';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonRows } from '@/components/skeleton';
 import { Text } from '@/components/text';
 import { useOperatorConfig } from '@/features/config/use-operator-config';
 import { formatCount } from '@/lib/format';
@@ -16,7 +17,6 @@ import { useIsOnline } from '@/services/use-app-status';
 import { useNow, useToday } from '@/services/use-time';
 import { colors } from '@/theme/tokens';
 
-import { LocalReadError } from './local-read-error';
 import { useDayRecords, usePendingClaims, type DayRecords } from './mission-queries';
 import { OfferCard } from './offer-card';
 import { formatTimeUntilReset } from './reset-countdown';
@@ -58,14 +58,14 @@ function OfferMissionBanner({ records }: { records: DayRecords }) {
 function OffersContent() {
   const today = useToday();
   const offers = listOffers(useOperatorConfig().offers, today);
-  const { data: records, isError, refetch } = useDayRecords(today);
+  const recordsQuery = useDayRecords(today);
+  const records = recordsQuery.data;
 
-  if (isError) return <LocalReadError onRetry={refetch} />;
   if (!records) {
     return (
-      <Skeleton label="Loading offers">
+      <LocalQueryFallback query={recordsQuery}>
         <SkeletonRows rowCount={4} />
-      </Skeleton>
+      </LocalQueryFallback>
     );
   }
   if (offers.length === 0) {

@@ -7,6 +7,7 @@ import {
 } from '@test/missions';
 import { createTestServices, type TestServices } from '@test/services';
 
+import { missionStateType } from '@/db/schema/missions';
 import { DEFAULT_CONFIG } from '@/features/config/use-operator-config';
 
 import { readPendingClaims } from './mission-queries';
@@ -126,4 +127,17 @@ test('an offer with an unknown task is never claimed', async () => {
   await settleMissionIds({ ...DEFAULT_CONFIG, offers });
 
   expect(await services.database.read(readPendingClaims)).toEqual([]);
+});
+
+test.each([
+  [{}, true],
+  [{ id: 'second-checkin' }, false],
+  [{ coins: -10 }, false],
+])('an imported mission record with %j has success=%s', (overrides, expectedSuccess) => {
+  const date = '2027-01-10';
+  const state = { id: `${date}:checkin`, date, missionId: 'checkin', done: true, coins: 10 };
+
+  const result = missionStateType.schema.safeParse({ ...state, modifiedAt: 1, ...overrides });
+
+  expect(result.success).toBe(expectedSuccess);
 });

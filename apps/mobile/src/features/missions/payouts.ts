@@ -5,7 +5,7 @@ import type { Mission, MissionId, OperatorConfig } from '@/api/generated/types.g
 import type { Transaction } from '@/db/database';
 import { findRecord, saveRecord } from '@/db/records';
 import { activityTable } from '@/db/schema/activity';
-import { missionStateTable, offerClaimTable } from '@/db/schema/missions';
+import { createMissionStateId, missionStateTable, offerClaimTable } from '@/db/schema/missions';
 import { formatLocalDate, type LocalDate } from '@/lib/dates';
 
 import { readDayRecords } from './mission-queries';
@@ -27,7 +27,7 @@ export async function payMission(
   config: OperatorConfig,
   { date, missionId }: { date: LocalDate; missionId: MissionId },
 ): Promise<Payout[]> {
-  const id = `${date}:${missionId}`;
+  const id = createMissionStateId(date, missionId);
   const mission = config.missions.find((entry) => entry.id === missionId);
   if (!mission || (await findRecord(transaction.orm, missionStateTable, id))?.done) return [];
   const state = { id, date, missionId, done: true, coins: mission.coins };
@@ -77,7 +77,8 @@ export async function settleActivity(
     .orderBy(desc(activityTable.date))
     .limit(SETTLED_DATE_COUNT);
   const payouts: Payout[] = [];
-  for (const { date } of recentDates)
+  for (const { date } of recentDates) {
     payouts.push(...(await settleDate(transaction, config, date)));
+  }
   return payouts;
 }

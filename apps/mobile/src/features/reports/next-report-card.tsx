@@ -14,6 +14,9 @@ import { useUpcomingReport } from './report-queries';
 import { getReportTime } from './report-schedule';
 import { NO_SESSIONS_TITLE } from './use-weekly-reports';
 
+/** The no-break space keeps "9 AM" on one line. */
+const DUE_TIME_FORMAT = 'MMM d, h\u00A0a';
+
 /** Says when the next report is due, and what it holds so far. */
 export function NextReportCard() {
   const router = useRouter();
@@ -33,7 +36,7 @@ export function NextReportCard() {
         <Text variant="bodyStrong">
           {minutes === 0 ? NO_SESSIONS_TITLE : `${formatMinutes(minutes)} logged so far`}
         </Text>
-        <Text variant="caption">{`Next: ${format(getReportTime(week), 'EEE, MMM d, h a')}`}</Text>
+        <Text variant="caption">{`Next: ${format(getReportTime(week), DUE_TIME_FORMAT)}`}</Text>
       </Column>
       <Button
         label="Log"

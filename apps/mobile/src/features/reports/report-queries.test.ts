@@ -8,6 +8,8 @@ import { alertTable } from '@/db/schema/alerts';
 import { coachAdviceTable, coachAdviceType } from '@/db/schema/coach';
 import { missionStateTable } from '@/db/schema/missions';
 import { playSessionTable } from '@/db/schema/profile';
+import { mergeUserData } from '@/features/data/merge';
+import { readUserData } from '@/features/data/user-data';
 
 import { buildDueReport, readReports } from './report-queries';
 
@@ -89,11 +91,29 @@ test('counts the alerts from local midnight on Monday to the end of Sunday', asy
 test('counts only the missions of its week', async () => {
   const database = await createDatabaseWithSessions(['2027-01-06']);
   for (const date of ['2027-01-03', '2027-01-10', '2027-01-11']) {
-    const state = { id: date, date, missionId: 'checkin', done: true, coins: 10 } as const;
+    const state = {
+      id: `${date}:checkin`,
+      date,
+      missionId: 'checkin',
+      done: true,
+      coins: 10,
+    } as const;
     await database.write((transaction) => saveRecord(transaction, missionStateTable, state));
   }
 
   expect(await buildAndReadReports(database)).toMatchObject([{ body: { missionCount: 1 } }]);
+});
+
+test('a merge keeps the report with more sessions, even if it is the older one', async () => {
+  const database = await createDatabaseWithSessions(['2027-01-05', '2027-01-06']);
+  const expectedReports = await buildAndReadReports(database);
+  const secondDatabase = await createDatabaseWithSessions(['2027-01-07'], new Date(2027, 0, 14));
+  await secondDatabase.write(buildDueReport);
+
+  const incoming = await secondDatabase.read(readUserData);
+  await database.write((transaction) => mergeUserData(transaction, incoming));
+
+  expect(await database.read(readReports)).toEqual(expectedReports);
 });
 
 describe('a stored report', () => {

@@ -1,9 +1,11 @@
-import { insertSessions } from '@test/factories/sessions';
+import { buildSessions, insertSessions } from '@test/factories/sessions';
 import { renderApp } from '@test/render';
 import { createTestServices, type TestServices } from '@test/services';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { saveRecord } from '@/db/records';
 import { activityTable } from '@/db/schema/activity';
+import { playSessionTable } from '@/db/schema/profile';
 import { saveSettings } from '@/db/settings';
 
 const MONDAY_MORNING = new Date(2027, 0, 11, 9);
@@ -45,6 +47,22 @@ test('the report appears at Monday 09:00 while the app is open', async () => {
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 });
 
+test('sessions logged late, in one visit, are all in the report of the next launch', async () => {
+  services.clock.setNow(MONDAY_MORNING);
+  renderApp('/coach', services);
+  await screen.findByText('Log sessions for a report');
+  for (const session of buildSessions([{ date: '2027-01-09' }, { date: '2027-01-10' }])) {
+    await act(() =>
+      services.database.write((transaction) => saveRecord(transaction, playSessionTable, session)),
+    );
+  }
+  screen.unmount();
+
+  renderApp('/reports/2027-01-04', services);
+
+  expect(await screen.findByText('2 sessions')).toBeOnTheScreen();
+});
+
 test('opening and sharing a report are recorded as activities', async () => {
   await logSession();
   services.clock.setNow(MONDAY_MORNING);
@@ -60,11 +78,11 @@ test('opening and sharing a report are recorded as activities', async () => {
   });
 });
 
-test('"Notify me" schedules the notification for Monday 09:00', async () => {
+test('"Turn on" schedules the notification for Monday 09:00', async () => {
   await logSession();
   renderApp('/reports', services);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Notify me' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
 
   await waitFor(() => {
     expect(listScheduledReports()).toMatchObject([

@@ -1,11 +1,11 @@
 import histogram from '@iconify-icons/game-icons/histogram';
 
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { ListScreen } from '@/components/list-screen';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { SectionHeading } from '@/components/section-heading';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonRows } from '@/components/skeleton';
 
 import { NextReportCard } from './next-report-card';
 import { ReminderPrompt } from './reminder-prompt';
@@ -13,17 +13,15 @@ import { ReportCard } from './report-card';
 import { useReports } from './report-queries';
 
 function ReportsPlaceholder() {
-  const { isPending, isError, refetch } = useReports();
+  const query = useReports();
 
-  if (isPending) {
+  if (!query.data) {
     return (
-      <Skeleton>
+      <LocalQueryFallback query={query}>
         <SkeletonRows rowCount={3} />
-      </Skeleton>
+      </LocalQueryFallback>
     );
   }
-  if (isError)
-    return <ErrorState message="Your reports didn’t open." onRetry={() => void refetch()} />;
   return (
     <EmptyState
       icon={histogram}

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 
 import { showToast } from '@/components/toast';
 import { useLocalMutation } from '@/db/local-queries';
-import { playSessionTable } from '@/db/schema/profile';
 import { useSettings } from '@/db/settings';
 import type { PushMessage } from '@/services/push';
 import { useServices } from '@/services/services-context';
+import { useIsInForeground } from '@/services/use-app-status';
 import { usePushPermission } from '@/services/use-push-permission';
 
 import { buildDueReport, useUpcomingReport } from './report-queries';
@@ -26,31 +26,32 @@ function announceReport(week: Week | null): void {
   if (week) showToast({ kind: 'info', title: REPORT_READY_TITLE, message: 'Find it in Coach.' });
 }
 
-/** Builds a due report at launch, when a week ends, and when a session is logged for a past week. */
+/**
+ * Builds a due report when the app opens or returns, and when a week ends. A logged session does
+ * not trigger it: a report is final, and the user may be about to log more of that week.
+ */
 function useReportBuilding(upcomingWeek: Week): void {
-  const { database } = useServices();
+  const isInForeground = useIsInForeground();
   const { mutate } = useLocalMutation(buildDueReport);
 
   useEffect(() => {
-    mutate(undefined, { onSuccess: announceReport });
-    return database.subscribe((changedTables) => {
-      // Not announced, since that would replace the session's own toast and its Undo.
-      if (changedTables.has(playSessionTable)) mutate();
-    });
-  }, [database, mutate, upcomingWeek]);
+    if (isInForeground) mutate(undefined, { onSuccess: announceReport });
+  }, [mutate, isInForeground, upcomingWeek]);
 }
 
 function useReportNotification(week: Week, hasSessions: boolean | undefined): void {
   const { push } = useServices();
   const isEnabled = useSettings().weeklyReportNotifications;
   const permission = usePushPermission();
+  const isInForeground = useIsInForeground();
 
+  // A return to the foreground schedules again, because the time zone may have changed.
   useEffect(() => {
     if (hasSessions === undefined) return;
     void (isEnabled && permission === 'granted'
       ? push.schedule(buildNotification(week, hasSessions), getReportTime(week))
       : push.cancel(NOTIFICATION_ID));
-  }, [push, isEnabled, permission, week, hasSessions]);
+  }, [push, isEnabled, permission, week, hasSessions, isInForeground]);
 }
 
 /** Mounted once, app-wide. */
