@@ -40,6 +40,11 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
+class RequestTimeoutError(ApiError):
+    status = HTTPStatus.REQUEST_TIMEOUT
+    code = "request_timeout"
+
+
 class ConflictError(ApiError):
     status = HTTPStatus.CONFLICT
     code = "conflict"

@@ -2,12 +2,26 @@
 
 import math
 import time
+from ipaddress import IPv6Address, IPv6Network
 
 from limits import RateLimitItem
 from limits.storage import MemoryStorage
 from limits.strategies import FixedWindowRateLimiter
 
 from lobbylark.errors import RateLimitedError
+
+# One subscriber controls every address of a network with this prefix.
+IPV6_CLIENT_PREFIX_LENGTH = 64
+
+
+def get_client_key(host: str) -> str:
+    """Return the key that counts the requests of `host`: an IPv6 network, otherwise `host`."""
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    network = IPv6Network((address, IPV6_CLIENT_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network)
 
 
 class ClientRateLimiter:

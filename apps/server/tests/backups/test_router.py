@@ -1,10 +1,21 @@
+import asyncio
 from base64 import b64encode
 from concurrent.futures import ThreadPoolExecutor
 
+import httpx
 import pytest
 
+from lobbylark.backups import dependencies
 from lobbylark.backups.schemas import MAX_BACKUP_REQUEST_BYTES
-from tests.accounts.support import download_backup, get_error, sign_in_directly, upload_backup
+from tests.accounts.support import (
+    build_authorization,
+    download_backup,
+    get_error,
+    sign_in_directly,
+    upload_backup,
+)
+
+FORM_HEADERS = {"If-Match": '"0"', "Content-Type": "multipart/form-data; boundary=boundary"}
 
 
 @pytest.fixture
@@ -72,9 +83,33 @@ def test_account_cannot_overwrite_the_backup_of_another(client, sam, alex):
     assert download_backup(client, sam).json()["ciphertext"] == "AAAA"
 
 
-@pytest.mark.parametrize("ciphertext", ["", "A", "!!!!", "é"])
+@pytest.mark.parametrize("ciphertext", ["", "A", "!!!!", "é", "AA\0A", b"A\xed\xa0\x80"])
 def test_empty_or_malformed_ciphertext_is_refused(client, sam, ciphertext):
     assert get_error(upload_backup(client, sam, ciphertext=ciphertext)) == (422, "invalid_request")
+
+
+def test_url_encoded_form_is_refused(client, sam):
+    headers = build_authorization(sam.access_token) | {"If-Match": '"0"'}
+
+    response = client.put("/backup", data={"ciphertext": "AAAA"}, headers=headers)
+
+    assert get_error(response) == (422, "invalid_request")
+
+
+def test_stalled_upload_times_out(app, client, sam, monkeypatch):
+    monkeypatch.setattr(dependencies, "UPLOAD_TIMEOUT_SECONDS", 0)
+    headers = build_authorization(sam.access_token) | FORM_HEADERS
+
+    async def stream_stalled_body():
+        yield b"--boundary"
+        await asyncio.Event().wait()
+
+    async def send_upload():
+        async with httpx.AsyncClient(transport=httpx.ASGITransport(app)) as phone:
+            url = client.base_url.join("/backup")
+            return await phone.put(url, content=stream_stalled_body(), headers=headers)
+
+    assert get_error(client.portal.call(send_upload)) == (408, "request_timeout")
 
 
 def test_malformed_if_match_is_refused(client, sam):
@@ -100,7 +135,6 @@ def test_body_is_not_read_before_authentication(client):
         sent_chunks.append(b"--boundary")
         yield from sent_chunks
 
-    headers = {"If-Match": '"0"', "Content-Type": "multipart/form-data; boundary=boundary"}
-    response = client.put("/backup", content=stream_body(), headers=headers)
+    response = client.put("/backup", content=stream_body(), headers=FORM_HEADERS)
 
     assert (response.status_code, sent_chunks) == (401, [])

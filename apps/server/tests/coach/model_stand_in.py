@@ -2,6 +2,7 @@
 
 import json
 import threading
+from contextlib import suppress
 from http import HTTPStatus
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
@@ -35,6 +36,8 @@ class ChatCompletionHandler(BaseHTTPRequestHandler):
         request_body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
         self.server.request_bodies.append(request_body)
         self.server.is_responding.wait()
-        self.send_response(self.server.status)
-        self.end_headers()
-        self.wfile.write(self.server.build_response_body(request_body))
+        # After a hang, the client has closed the connection.
+        with suppress(ConnectionError):
+            self.send_response(self.server.status)
+            self.end_headers()
+            self.wfile.write(self.server.build_response_body(request_body))

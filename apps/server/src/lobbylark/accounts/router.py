@@ -2,7 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from http import HTTPStatus
 
-from fastapi import APIRouter, FastAPI, params
+from fastapi import APIRouter, FastAPI
 from fastapi.concurrency import run_in_threadpool
 
 from lobbylark.accounts import codes, service
@@ -17,7 +17,13 @@ from lobbylark.accounts.schemas import (
     TokenPair,
 )
 from lobbylark.context import Context
-from lobbylark.dependencies import AppContext, CurrentTime, DatabaseSession, limit_client_rate
+from lobbylark.dependencies import (
+    AppContext,
+    CurrentTime,
+    DatabaseSession,
+    limit_client_rate,
+    limit_concurrency,
+)
 
 # Sending and verifying a code each occupy a worker thread and 19 MiB of memory.
 MAX_CONCURRENT_CODE_REQUESTS = 4
@@ -28,13 +34,6 @@ async def verify_secret_at_startup(app: FastAPI) -> AsyncIterator[None]:
     context: Context = app.state.context
     await run_in_threadpool(verify_account_secret, engine=context.engine, settings=context.settings)
     yield
-
-
-def limit_concurrency(max_concurrency: int) -> params.Depends:
-    async def hold_slot() -> AsyncIterator[None]:
-        yield
-
-    return params.Depends(hold_slot, scope="function", max_concurrency=max_concurrency)
 
 
 router = APIRouter(

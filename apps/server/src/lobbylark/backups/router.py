@@ -1,27 +1,35 @@
 from base64 import b64encode
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Header, Request, Response
-from pydantic import ValidationError
+from fastapi import APIRouter, Depends, Header, Response
 
-from lobbylark.accounts.dependencies import CurrentAccountId
+from lobbylark.accounts.dependencies import CurrentAccountId, get_current_account_id
 from lobbylark.backups import service
-from lobbylark.backups.schemas import (
-    MAX_BACKUP_REQUEST_BYTES,
-    BackupPublic,
-    BackupReceipt,
-    BackupUpload,
+from lobbylark.backups.dependencies import UploadForm
+from lobbylark.backups.schemas import UPLOAD_MEDIA_TYPE, BackupPublic, BackupReceipt, BackupUpload
+from lobbylark.dependencies import (
+    CurrentTime,
+    DatabaseSession,
+    limit_client_rate,
+    limit_concurrency,
 )
-from lobbylark.dependencies import CurrentTime, DatabaseSession, limit_client_rate
-from lobbylark.errors import InvalidRequestError
+
+# A transfer holds several copies of its backup in memory.
+MAX_CONCURRENT_TRANSFER_COUNT = 4
 
 router = APIRouter(
-    tags=["backups"], dependencies=[limit_client_rate(scope="backups", rate="1200/minute")]
+    tags=["backups"],
+    # These run in order, so only an authenticated caller waits for a slot.
+    dependencies=[
+        limit_client_rate(scope="backups", rate="1200/minute"),
+        Depends(get_current_account_id),
+        limit_concurrency(MAX_CONCURRENT_TRANSFER_COUNT),
+    ],
 )
 
 UPLOAD_REQUEST_BODY = {
     "required": True,
-    "content": {"multipart/form-data": {"schema": BackupUpload.model_json_schema()}},
+    "content": {UPLOAD_MEDIA_TYPE: {"schema": BackupUpload.model_json_schema()}},
 }
 
 IfMatchHeader = Annotated[
@@ -32,15 +40,6 @@ IfMatchHeader = Annotated[
         description='The quoted revision that the upload replaces; "0" if there is no backup',
     ),
 ]
-
-
-async def read_upload(request: Request, _account_id: CurrentAccountId) -> BackupUpload:
-    """Parse the body after authentication. FastAPI would read a `Form` parameter before it."""
-    form = await request.form(max_files=0, max_fields=1, max_part_size=MAX_BACKUP_REQUEST_BYTES)
-    try:
-        return BackupUpload.model_validate(dict(form))
-    except ValidationError as error:
-        raise InvalidRequestError(f"body.ciphertext: {error.errors()[0]['msg']}") from error
 
 
 @router.get("/backup")
@@ -60,7 +59,7 @@ def download_backup(
 def upload_backup(
     account_id: CurrentAccountId,
     if_match: IfMatchHeader,
-    upload: Annotated[BackupUpload, Depends(read_upload)],
+    upload: UploadForm,
     session: DatabaseSession,
     now: CurrentTime,
     response: Response,

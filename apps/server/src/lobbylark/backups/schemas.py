@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, WithJsonSchema
 from lobbylark.schemas import ApiModel
 
 MAX_BACKUP_REQUEST_BYTES = 10 * 1024 * 1024
+UPLOAD_MEDIA_TYPE = "multipart/form-data"
 
 
 def decode_base64(text: bytes) -> bytes:
@@ -21,7 +22,8 @@ class BackupUpload(ApiModel):
         bytes,
         Field(min_length=4),
         AfterValidator(decode_base64),
-        WithJsonSchema({"type": "string", "contentEncoding": "base64"}),
+        # With `contentEncoding`, OpenAPI clients send a file part instead of a field.
+        WithJsonSchema({"type": "string", "description": "The encrypted backup, in base64"}),
     ]
 
 

@@ -61,7 +61,7 @@ def check_quota(*, session: Session, claim: QuotaClaim) -> list[UUID]:
 
 
 def consume_quota(*, session: Session, claim: QuotaClaim) -> int:
-    """Count `claim` once, commit, and return the date's regeneration count."""
+    """Count `claim` once, and return the date's regeneration count."""
     # The upsert changes no value. It locks the row, so concurrent requests are counted in turn.
     lock_statement = (
         insert(DailyPicksUsage)
@@ -74,5 +74,4 @@ def consume_quota(*, session: Session, claim: QuotaClaim) -> int:
     )
     usage = session.scalars(lock_statement).one()
     usage.request_ids = check_quota(session=session, claim=claim)
-    session.commit()
     return len(usage.request_ids) - 1

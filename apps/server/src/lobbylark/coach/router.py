@@ -10,7 +10,7 @@ from lobbylark.coach.model_generator import ModelReasonGenerator
 from lobbylark.coach.reasons import ReasonGenerator
 from lobbylark.coach.schemas import PicksRequest, PicksResponse
 from lobbylark.coach.template_generator import TemplateReasonGenerator
-from lobbylark.dependencies import CurrentTime, DatabaseSession, limit_client_rate
+from lobbylark.dependencies import AppContext, CurrentTime, limit_client_rate
 from lobbylark.installs.dependencies import CurrentInstall
 from lobbylark.settings import Settings
 
@@ -47,10 +47,10 @@ async def create_picks(
     body: PicksRequest,
     install: CurrentInstall,
     generator: Annotated[ReasonGenerator, Depends(get_reason_generator)],
-    session: DatabaseSession,
+    context: AppContext,
     now: CurrentTime,
 ) -> PicksResponse:
     """Write a reason for each game that the phone picked."""
     return await service.create_picks(
-        session=session, generator=generator, install_id=install.id, request=body, now=now
+        engine=context.engine, generator=generator, install_id=install.id, request=body, now=now
     )

@@ -3,6 +3,7 @@ from datetime import datetime
 from uuid import UUID, uuid5
 
 from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import Engine
 from sqlmodel import Session, col, select
 
 from lobbylark.coach import quota
@@ -30,12 +31,13 @@ def load_games(*, session: Session, universe_ids: Sequence[str]) -> list[Game]:
 
 async def create_picks(
     *,
-    session: Session,
+    engine: Engine,
     generator: ReasonGenerator,
     install_id: UUID,
     request: PicksRequest,
     now: datetime,
 ) -> PicksResponse:
+    """Each database step has its own session, so that none is held while `generator` runs."""
     quota.validate_local_date(local_date=request.local_date, now=now)
     # The games are part of the ID, so that reusing a key for other games is a new request.
     request_id = uuid5(request.idempotency_key, ",".join(request.universe_ids))
@@ -44,17 +46,20 @@ async def create_picks(
     )
 
     def load_games_within_quota() -> list[Game]:
-        # Ending the transaction returns its connection to the pool while the generator runs.
-        with session.begin():
+        with Session(engine) as session:
             quota.check_quota(session=session, claim=claim)
             return load_games(session=session, universe_ids=request.universe_ids)
+
+    def consume_quota() -> int:
+        with Session(engine) as session, session.begin():
+            return quota.consume_quota(session=session, claim=claim)
 
     games = await run_in_threadpool(load_games_within_quota)
     reasons = await generator.generate_reasons(
         games=games, scores=request.scores, seed=f"{install_id}:{request_id}"
     )
     # The request is counted last, so that one which fails does not count.
-    regeneration_count = await run_in_threadpool(quota.consume_quota, session=session, claim=claim)
+    regeneration_count = await run_in_threadpool(consume_quota)
     return PicksResponse(
         reasons=reasons,
         regen_count_today=regeneration_count,

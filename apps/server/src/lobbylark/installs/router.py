@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from lobbylark.dependencies import CurrentTime, DatabaseSession, limit_client_rate
@@ -9,7 +11,7 @@ router = APIRouter(tags=["installs"])
 
 @router.post(
     "/installs",
-    status_code=201,
+    status_code=HTTPStatus.CREATED,
     dependencies=[limit_client_rate(scope="installs", rate="600/hour")],
 )
 def register_install(session: DatabaseSession, now: CurrentTime) -> InstallCredentials:

@@ -51,6 +51,4 @@ def authenticate_install(*, session: Session, token: str, now: datetime) -> Inst
     if install is None:
         raise InvalidInstallTokenError
     install.last_seen_date = now.date()
-    # Releases the row lock before the route runs, and keeps the date if the route raises.
-    session.commit()
     return install
