@@ -13,24 +13,17 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid, primary_key=True),
         sa.Column("token_hash", sa.String, nullable=False, unique=True),
         sa.Column("referral_code", sa.String, nullable=False, unique=True),
+        sa.Column("completed_referral_count", sa.Integer, nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_seen_date", sa.Date, nullable=False, index=True),
     )
     op.create_table(
         "referral",
-        sa.Column("id", sa.Uuid, primary_key=True),
-        sa.Column(
-            "inviter_install_id",
-            sa.Uuid,
-            sa.ForeignKey("install.id", ondelete="CASCADE"),
-            nullable=False,
-            index=True,
-        ),
         sa.Column(
             "invitee_install_id",
             sa.Uuid,
-            sa.ForeignKey("install.id", ondelete="SET NULL"),
-            unique=True,
+            sa.ForeignKey("install.id", ondelete="CASCADE"),
+            primary_key=True,
         ),
     )
     op.create_table(

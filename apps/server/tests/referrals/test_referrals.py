@@ -1,8 +1,10 @@
 from datetime import timedelta
 
 import pytest
+from sqlmodel import select
 
 from lobbylark.installs.jobs import delete_expired_rows
+from lobbylark.referrals.models import Referral
 from tests.installs.support import register_install, send_concurrently
 
 FULL_WIDTH_OFFSET = 0xFEE0
@@ -100,12 +102,30 @@ def test_20_concurrent_redemptions_succeed_once(client, inviter, invitee):
     assert get_completed_count(client, inviter) == 1
 
 
-def test_referral_outlives_an_expired_invitee(client, session, clock, inviter, invitee):
+def test_concurrent_redemptions_of_one_code_all_count(client, inviter):
+    invitees = [register_install(client) for _ in range(10)]
+
+    send_concurrently(
+        lambda index: redeem_code(client, invitees[index], inviter.referral_code), request_count=10
+    )
+
+    assert get_completed_count(client, inviter) == 10
+
+
+@pytest.fixture
+def expired_invitee(client, session, clock, inviter, invitee):
     redeem_code(client, invitee, inviter.referral_code)
     clock.advance(timedelta(days=181))
     get_completed_count(client, inviter)
-
     delete_expired_rows(session=session, now=clock.get_now())
     session.commit()
 
+
+@pytest.mark.usefixtures("expired_invitee")
+def test_count_does_not_fall_when_an_invitee_expires(client, inviter):
     assert get_completed_count(client, inviter) == 1
+
+
+@pytest.mark.usefixtures("expired_invitee")
+def test_referral_row_expires_with_its_invitee(session):
+    assert session.exec(select(Referral)).all() == []

@@ -1,3 +1,5 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
 from lobbylark.dependencies import CurrentTime, DatabaseSession, limit_client_rate
@@ -15,7 +17,7 @@ def get_referral_summary(session: DatabaseSession, install: CurrentInstall) -> R
 
 @router.post(
     "/redeem",
-    status_code=201,
+    status_code=HTTPStatus.CREATED,
     dependencies=[limit_client_rate(scope="referrals", rate="600/hour")],
 )
 def redeem_referral(

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, exists, func, select
+from sqlmodel import Session, col, select, update
 
 from lobbylark.errors import ConflictError, NotFoundError
 from lobbylark.installs.models import Install
@@ -29,16 +29,10 @@ class RedemptionWindowClosedError(ConflictError):
 
 
 def get_summary(*, session: Session, install: Install) -> ReferralSummary:
-    completed_count, has_redeemed = session.exec(
-        select(
-            select(func.count()).where(Referral.inviter_install_id == install.id).scalar_subquery(),
-            exists().where(col(Referral.invitee_install_id) == install.id),
-        )
-    ).one()
     return ReferralSummary(
         referral_code=install.referral_code,
-        completed_count=completed_count,
-        has_redeemed=has_redeemed,
+        completed_count=install.completed_referral_count,
+        has_redeemed=session.get(Referral, install.id) is not None,
         redeemable_until=install.created_at + REDEMPTION_WINDOW,
     )
 
@@ -52,12 +46,16 @@ def redeem_code(*, session: Session, install: Install, code: str, now: datetime)
     if inviter_install_id == install.id:
         raise OwnCodeError("code belongs to the calling install")
 
-    referral = Referral(inviter_install_id=inviter_install_id, invitee_install_id=install.id)
-    statement = insert(Referral).values(referral.model_dump()).on_conflict_do_nothing()
-    if not session.scalar(statement.returning(col(Referral.id))):
+    statement = insert(Referral).values(invitee_install_id=install.id).on_conflict_do_nothing()
+    if not session.scalar(statement.returning(col(Referral.invitee_install_id))):
         raise AlreadyRedeemedError("The calling install has already redeemed a code")
     # Checked last, so that a repeat is reported as one at any age. Raising rolls the insert back.
     if now - install.created_at >= REDEMPTION_WINDOW:
         raise RedemptionWindowClosedError(
             f"The calling install is {REDEMPTION_WINDOW.days} or more days old"
         )
+    session.exec(
+        update(Install)
+        .where(col(Install.id) == inviter_install_id)
+        .values(completed_referral_count=Install.completed_referral_count + 1)
+    )
