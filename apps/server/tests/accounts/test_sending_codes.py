@@ -37,7 +37,15 @@ def test_known_and_unknown_addresses_get_the_same_response(client, context):
 
 @pytest.mark.parametrize(
     "email",
-    ["", "sam", "sam@example", "a@example.com,b@example.com", "sam@example.com\r\nBcc: b@c.com"],
+    [
+        "",
+        "sam",
+        "sam@example",
+        "a@example.com,b@example.com",
+        "sam@example.com\r\nBcc: b@c.com",
+        "=?utf-8?q?=0A?=@example.com",
+        "=?utf-8?q?alex?=@example.com",
+    ],
 )
 def test_malformed_address_is_refused(client, mailbox, email):
     assert get_error(post_email(client, email)) == (422, "invalid_request")

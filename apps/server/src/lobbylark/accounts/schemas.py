@@ -11,6 +11,9 @@ from lobbylark.schemas import ApiModel
 def normalize_email(email: str) -> str:
     """Return the lower-case ASCII form, which both identifies the account and gets the code."""
     result = validate_email(email.strip(), allow_smtputf8=False, check_deliverability=False)
+    # Mail software decodes "=?...?=" (RFC 2047), which would give another address or a line break.
+    if "=?" in result.local_part:
+        raise ValueError('The local part contains "=?"')
     return f"{result.local_part}@{result.ascii_domain}".lower()
 
 
