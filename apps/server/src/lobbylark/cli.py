@@ -63,6 +63,8 @@ def run_http_server(app: ASGIApp, *, host: str, port: int) -> None:
         app,
         host=host,
         port=port,
+        # Otherwise uvicorn reads WEB_CONCURRENCY, which hosts set, and refuses to start above 1.
+        workers=1,
         # uvicorn's access log and its WebSocket handshake log name each client's IP address.
         access_log=False,
         ws="none",

@@ -25,6 +25,6 @@ def create_context(settings: Settings) -> Context:
     return Context(
         settings=settings,
         clock=clock,
-        engine=create_database_engine(str(settings.database_url)),
+        engine=create_database_engine(settings.database_url),
         roblox=create_roblox_client(settings=settings, clock=clock),
     )

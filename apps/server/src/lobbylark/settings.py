@@ -1,14 +1,33 @@
 """Typed settings, read from environment variables."""
 
+from contextlib import suppress
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import Field, HttpUrl, PostgresDsn, SecretStr
+from pydantic import AfterValidator, Field, HttpUrl, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+from sqlalchemy import make_url
+from sqlalchemy.exc import ArgumentError
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+MIN_SECRET_LENGTH = 32
 
-Secret = Annotated[SecretStr, Field(min_length=32)]
+
+def require_long_secret(secret: SecretStr) -> SecretStr:
+    if len(secret) < MIN_SECRET_LENGTH:
+        raise ValueError(f"expected {MIN_SECRET_LENGTH} or more characters")
+    return secret
+
+
+def require_postgresql_url(url: str) -> str:
+    """Unlike pydantic's `PostgresDsn`, accept a URL without a host, which means a Unix socket."""
+    with suppress(ArgumentError, ValueError):
+        if make_url(url).get_backend_name() in {"postgresql", "postgres"}:
+            return url
+    raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
+
+
+Secret = Annotated[SecretStr, AfterValidator(require_long_secret)]
 
 
 class Settings(BaseSettings):
@@ -16,7 +35,7 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, frozen=True)
 
-    database_url: PostgresDsn
+    database_url: Annotated[str, AfterValidator(require_postgresql_url)]
     token_secret: Secret
     account_secret: Secret
 

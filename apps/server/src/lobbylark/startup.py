@@ -8,10 +8,11 @@ from dataclasses import replace
 import psycopg
 from alembic.migration import MigrationContext
 from alembic.script import ScriptDirectory
+from alembic.util import CommandError
 from pydantic import ValidationError
 from pydantic_core import ErrorDetails
 from sqlalchemy import Engine
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError, OperationalError
 
 from lobbylark.accounts.keys import AccountSecretChangedError
 from lobbylark.app import create_app
@@ -41,6 +42,16 @@ def exit_on_startup_error() -> Iterator[None]:
             f"Cannot use PostgreSQL ({reason}). Start it, or set DATABASE_URL to "
             "postgresql://USER:PASSWORD@HOST:PORT/DATABASE."
         ) from error
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
+        raise SystemExit(
+            f"PostgreSQL reported an error ({reason}). "
+            "Check DATABASE_URL, and that its role owns the database."
+        ) from error
+    except CommandError as error:
+        raise SystemExit(
+            f"Cannot migrate ({error}). Use the version that last migrated this database."
+        ) from error
 
 
 def load_settings() -> Settings:
@@ -53,7 +64,8 @@ def load_settings() -> Settings:
 
 
 def _describe_setting_problem(details: ErrorDetails) -> str:
-    problem = "is not set" if details["type"] == "missing" else f"is invalid ({details['msg']})"
+    reason = details["msg"].removeprefix("Value error, ")
+    problem = "is not set" if details["type"] == "missing" else f"is invalid ({reason})"
     return f"{str(details['loc'][0]).upper()} {problem}"
 
 
