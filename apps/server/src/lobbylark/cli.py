@@ -9,6 +9,7 @@ from starlette.types import ASGIApp
 from lobbylark.app import create_app
 from lobbylark.context import Context, create_context
 from lobbylark.database import apply_migrations
+from lobbylark.interpreter import tune_interpreter
 from lobbylark.logs import configure_logging
 from lobbylark.refresh.cycle import run_refresh_cycle
 from lobbylark.startup import (
@@ -59,6 +60,7 @@ def serve_api(port: PortOption = 8000, host: HostOption = "127.0.0.1") -> None:
 
 
 def run_http_server(app: ASGIApp, *, host: str, port: int) -> None:
+    tune_interpreter()
     uvicorn.run(
         app,
         host=host,
