@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
@@ -70,7 +72,7 @@ export default defineConfig({
   webServer: previewUrl
     ? undefined
     : {
-        command: `npx expo export --platform web && npx sirv dist --single --quiet --port ${PREVIEW_PORT}`,
+        command: `npx expo export --platform web --max-workers ${availableParallelism()} && npx sirv dist --single --quiet --port ${PREVIEW_PORT}`,
         cwd: 'apps/mobile/dev',
         env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
         port: PREVIEW_PORT,

@@ -91,6 +91,15 @@ test('a bar chart names the bar under the finger', async () => {
   expect(screen.getByText('Earned · May')).toBeOnTheScreen();
 });
 
+test('a drag past the last bar selects the last bar', async () => {
+  const bars = ['May', 'June'].map((label) => ({ label, axisLabel: label, value: 5 }));
+  await renderElement(<BarChart label="Earned" bars={bars} color="#4FDB95" initialLabel="May" />);
+
+  await dragChartTo(340);
+
+  expect(screen.getByText('Earned · June')).toBeOnTheScreen();
+});
+
 describe('toasts', () => {
   test.each(['achievement', 'info'] as const)('an %s does not hide Undo', async (kind) => {
     await renderElement(<></>);
