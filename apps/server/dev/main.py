@@ -67,7 +67,7 @@ def run_dev_server(
     dataset = create_dataset(game_count=game_count, item_count=item_count, recordings=recordings)
     with exit_on_startup_error(), ExitStack() as stack:
         values = _open_storage(stack, is_temporary=is_temporary, is_live=live)
-        values |= _start_smtp_sink(stack, smtp_sink)
+        values |= start_smtp_sink(stack, smtp_sink)
         if not live:
             values |= _start_stand_in(stack, RobloxStandIn(clock=clock, dataset=dataset))
         settings = Settings.model_validate(
@@ -106,7 +106,7 @@ def _open_storage(stack: ExitStack, *, is_temporary: bool, is_live: bool) -> Set
     }
 
 
-def _start_smtp_sink(stack: ExitStack, sink: SmtpSink) -> SettingValues:
+def start_smtp_sink(stack: ExitStack, sink: SmtpSink) -> SettingValues:
     # aiosmtpd logs every address at INFO.
     logging.getLogger("mail.log").setLevel(logging.WARNING)
     return {

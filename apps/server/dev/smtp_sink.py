@@ -28,11 +28,16 @@ class SmtpSink(MessageHandler):
         self.last_code = None
 
 
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as probe:
+        port: int = probe.getsockname()[1]
+    return port
+
+
 @contextmanager
 def serve_smtp_sink(sink: SmtpSink) -> Iterator[int]:
     """Yield the port. aiosmtpd's controller cannot take port 0, so a free one is found first."""
-    with socket.create_server((LOOPBACK_HOST, 0)) as probe:
-        port = probe.getsockname()[1]
+    port = find_free_port()
     controller = Controller(sink, hostname=LOOPBACK_HOST, port=port, server_hostname="localhost")
     controller.start()
     try:

@@ -67,7 +67,10 @@ def run_stand_in(
 ) -> None:
     """Serve the Roblox stand-in until interrupted."""
     dataset = create_dataset(game_count=game_count, item_count=item_count, recordings=recordings)
-    stand_in = RobloxStandIn(clock=SystemClock(), dataset=dataset)
+    clock = SystemClock()
+    # For a large dataset, the first update would exceed the timeout of the first call.
+    dataset.update_records(clock.get_now())
+    stand_in = RobloxStandIn(clock=clock, dataset=dataset)
     if rate_limits:
         stand_in.enforce_rate_limits()
     with serve_stand_in(stand_in, port=port) as base_url:
