@@ -3,7 +3,6 @@
 from importlib.metadata import version
 
 from fastapi import FastAPI
-from fastapi.middleware.gzip import GZipMiddleware
 
 from lobbylark.accounts.router import router as accounts_router
 from lobbylark.ads.router import router as ads_router
@@ -12,6 +11,7 @@ from lobbylark.backups.schemas import MAX_BACKUP_REQUEST_BYTES
 from lobbylark.body_limit import BodyLimitMiddleware
 from lobbylark.catalog.router import router as catalog_router
 from lobbylark.coach.router import router as coach_router
+from lobbylark.compression import CompressionMiddleware
 from lobbylark.context import Context
 from lobbylark.errors import register_error_handlers
 from lobbylark.games.router import router as games_router
@@ -40,6 +40,7 @@ ROUTERS = (
     accounts_router,
     backups_router,
 )
+LIST_PATHS = frozenset({"/games", "/metrics", "/catalog"})
 
 
 def create_api() -> FastAPI:
@@ -48,6 +49,8 @@ def create_api() -> FastAPI:
         title="Lobbylark",
         version=version("lobbylark"),
         docs=None,
+        # Requests are not recorded anywhere, so FastAPI need not look for a provider on each one.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         generate_unique_id_function=lambda route: route.name,
         responses={
             "4XX": {"model": ErrorBody, "description": "The request was refused"},
@@ -55,7 +58,7 @@ def create_api() -> FastAPI:
         },
     )
     app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/backup": MAX_BACKUP_REQUEST_BYTES})
-    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(CompressionMiddleware, precompressed_paths=LIST_PATHS)
     register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)

@@ -12,6 +12,8 @@ from sqlmodel import Session, SQLModel, create_engine, inspect
 from lobbylark.settings import SERVER_DIRECTORY
 
 CONNECT_TIMEOUT_SECONDS = 5
+# JIT compilation of the refresh job's queries takes longer than running them.
+SESSION_OPTIONS = "-c timezone=UTC -c jit=off"
 
 
 class TableModel(SQLModel):
@@ -30,10 +32,11 @@ def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_pre_ping=True,
-        pool_size=10,
+        pool_size=16,
+        max_overflow=4,
         # Statement parameters hold user input, which must not reach the logs.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": SESSION_OPTIONS},
     )
 
 

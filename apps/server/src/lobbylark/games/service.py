@@ -39,8 +39,10 @@ class GameNotFoundError(NotFoundError):
 
 
 def build_game_list(*, session: Session) -> GameList:
-    games = session.exec(select(Game).where(col(Game.rank).is_not(None)).order_by(col(Game.rank)))
-    summaries = [GameSummary.model_validate(game) for game in games]
+    statement = select(Game).where(col(Game.rank).is_not(None)).order_by(col(Game.rank))
+    # The connection returns plain rows, which load several times faster than `Game` instances.
+    rows = session.connection().execute(statement).all()
+    summaries = [GameSummary.model_validate(row._asdict()) for row in rows]
     fetched_at = max((summary.fetched_at for summary in summaries), default=None)
     return GameList(games=summaries, fetched_at=fetched_at)
 
