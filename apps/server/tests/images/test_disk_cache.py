@@ -25,3 +25,13 @@ def test_evicts_the_oldest_file_beyond_the_size_limit(tmp_path):
 
     images = [asyncio.run(cache.read_image(url)) for url in ("oldest", "newer", "newest")]
     assert images == [None, IMAGE, IMAGE]
+
+
+def test_small_writes_do_not_each_trigger_an_eviction(tmp_path):
+    cache = DiskCache(tmp_path, max_bytes=100_000)
+    asyncio.run(cache.write_image("first", IMAGE))
+    (tmp_path / "oversized.image").write_bytes(bytes(100_001))
+
+    asyncio.run(cache.write_image("second", IMAGE))
+
+    assert (tmp_path / "oversized.image").exists()

@@ -1,12 +1,15 @@
 from datetime import timedelta
 
 import pytest
+from fastapi.testclient import TestClient
 from sqlmodel import select
 
 from dev.roblox.faults import Fault
+from lobbylark.app import create_app
 from lobbylark.catalog.item_ids import format_item_id
 from lobbylark.catalog.jobs import refresh_catalog
 from lobbylark.games.jobs import refresh_games
+from lobbylark.images import service
 from lobbylark.images.jobs import delete_expired_rows, refresh_thumbnails
 from lobbylark.images.models import Thumbnail
 
@@ -119,3 +122,14 @@ def test_an_unused_url_expires(context, clock, session, game):
     delete_expired_rows(session=session, now=clock.get_now() + timedelta(days=36))
 
     assert session.exec(select(Thumbnail)).all() == []
+
+
+def test_a_request_without_a_download_slot_times_out(context, game, monkeypatch):
+    monkeypatch.setattr(service, "MAX_CONCURRENT_DOWNLOAD_COUNT", 0)
+    monkeypatch.setattr(service, "QUEUE_TIMEOUT_SECONDS", 0.01)
+    refresh_icons(context)
+
+    with TestClient(create_app(context)) as client:
+        response = client.get(f"/images/games/{game.universe_id}")
+
+    assert response.json()["code"] == "image_unavailable"

@@ -4,7 +4,6 @@ import asyncio
 import hashlib
 import uuid
 from contextlib import suppress
-from dataclasses import dataclass
 from pathlib import Path
 
 import aiofiles
@@ -13,14 +12,17 @@ import aiofiles.os
 from lobbylark.roblox.http import Download
 
 MAX_CACHE_BYTES = 256 * 1024 * 1024
+# Eviction lists every file, so it runs only after this share of the limit has been written.
+EVICTION_INTERVAL_SHARE = 0.02
 
 
-@dataclass(frozen=True)
 class DiskCache:
     """A file holds the media type, a newline and the image. The oldest files are evicted first."""
 
-    directory: Path
-    max_bytes: int = MAX_CACHE_BYTES
+    def __init__(self, directory: Path, *, max_bytes: int = MAX_CACHE_BYTES) -> None:
+        self.directory = directory
+        self._max_bytes = max_bytes
+        self._bytes_until_eviction = 0
 
     async def read_image(self, url: str) -> Download | None:
         try:
@@ -37,7 +39,10 @@ class DiskCache:
         async with aiofiles.open(temporary_path, "wb") as file:
             await file.write(image.media_type.encode() + b"\n" + image.content)
         await aiofiles.os.replace(temporary_path, self._get_path(url))
-        await asyncio.to_thread(self._evict_oldest_files)
+        self._bytes_until_eviction -= len(image.content)
+        if self._bytes_until_eviction <= 0:
+            self._bytes_until_eviction = int(self._max_bytes * EVICTION_INTERVAL_SHARE)
+            await asyncio.to_thread(self._evict_oldest_files)
 
     def _get_path(self, url: str) -> Path:
         return self.directory / f"{hashlib.sha256(url.encode()).hexdigest()}.image"
@@ -53,5 +58,5 @@ class DiskCache:
         total_bytes = 0
         for _, size_bytes, path in sorted(files, reverse=True):
             total_bytes += size_bytes
-            if total_bytes > self.max_bytes:
+            if total_bytes > self._max_bytes:
                 path.unlink(missing_ok=True)
