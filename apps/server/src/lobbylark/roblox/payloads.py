@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import date
 from typing import Annotated, Literal
 
-from pydantic import AliasPath, AwareDatetime, BeforeValidator, Field
+from pydantic import AwareDatetime, BeforeValidator, Field
 
 from lobbylark.roblox.validation import CollectibleItemId, Count, Id, OptionalText, Payload, Text
 
@@ -17,28 +17,20 @@ ResalePrice = Annotated[Count | None, BeforeValidator(lambda value: value or Non
 
 class ChartGame(Payload):
     universe_id: Id
-    root_place_id: Id
-    name: Text
-    player_count: Count
     total_up_votes: Count | None = None
     total_down_votes: Count | None = None
     is_sponsored: bool = False
     minimum_age: Annotated[int, Field(ge=0, le=99)] | None = None
     content_maturity: OptionalText = None
-    genre_l1: OptionalText = None
 
 
 class GameDetails(Payload):
     universe_id: Id = Field(alias="id")
     root_place_id: Id
     name: Text
-    description: OptionalText = None
-    creator_name: OptionalText = Field(None, validation_alias=AliasPath("creator", "name"))
     playing: Count
     visits: Count
     favorited_count: Count
-    max_players: Count | None = None
-    created: AwareDatetime
     updated: AwareDatetime
     genre_l1: OptionalText = Field(None, alias="genre_l1")
     genre_l2: OptionalText = Field(None, alias="genre_l2")
@@ -61,9 +53,7 @@ class CatalogListing(Payload):
 
     id: Id
     item_type: Literal["Asset", "Bundle"]
-    asset_type: Annotated[int, Field(ge=0, le=9999)] | None = None
     name: Text
-    description: OptionalText = None
     creator_type: Text
     creator_target_id: Count
     creator_name: Text
@@ -74,7 +64,6 @@ class CatalogListing(Payload):
     lowest_resale_price: ResalePrice = None
     total_quantity: Count = 0
     units_available: Count = Field(0, alias="unitsAvailableForConsumption")
-    favorite_count: Count = 0
     is_off_sale: bool | None = None
 
     @property
@@ -96,7 +85,6 @@ class MarketplaceItem(Payload):
     """The prices and stock of an item. This endpoint has no documented off-sale flag."""
 
     collectible_item_id: CollectibleItemId
-    name: OptionalText = None
     price: Count | None = None
     lowest_price: Count | None = None
     lowest_resale_price: ResalePrice = None
