@@ -9,6 +9,7 @@ from sqlmodel import Session, col, func, select
 from dev.sample.dataset import SampleDataset
 from dev.sample.games import SampleGame
 from dev.sample.items import SampleItem
+from lobbylark.catalog.detail import RECENT_PRICES_DURATION
 from lobbylark.catalog.item_ids import format_item_id
 from lobbylark.catalog.models import CatalogItem, CatalogSample
 from lobbylark.games.history import SAMPLE_RETENTION, roll_up_samples
@@ -30,14 +31,18 @@ def fill_history_gaps(*, session: Session, dataset: SampleDataset, now: datetime
     game_times = _find_gaps(
         session, GameSample.sampled_at, sample_start_time, now, interval=SAMPLE_INTERVAL
     )
-    item_hours = _find_gaps(session, CatalogSample.sampled_at, start_time, now)
+    recent_start_time = now - RECENT_PRICES_DURATION - HOUR
+    item_times = _find_gaps(session, CatalogSample.sampled_at, start_time, recent_start_time)
+    item_times += _find_gaps(
+        session, CatalogSample.sampled_at, recent_start_time, now, interval=SAMPLE_INTERVAL
+    )
     if game_hours or game_times:
         _copy_game_hours(session, games, game_hours)
         _copy_game_samples(session, games, game_times)
         roll_up_samples(session=session, since=min(game_hours + game_times))
         _insert_game_updates(session, games, now)
-    _copy_item_samples(session, dataset.sample_items, item_hours)
-    return bool(game_hours or game_times or item_hours)
+    _copy_item_samples(session, dataset.sample_items, item_times)
+    return bool(game_hours or game_times or item_times)
 
 
 def _find_gaps(
@@ -90,19 +95,19 @@ def _insert_game_updates(session: Session, games: list[SampleGame], now: datetim
     session.connection().execute(insert(GameUpdate).on_conflict_do_nothing(), rows)
 
 
-def _copy_item_samples(session: Session, items: list[SampleItem], hours: list[datetime]) -> None:
-    def build_row(item_id: str, hour: datetime) -> Sequence[object]:
+def _copy_item_samples(session: Session, items: list[SampleItem], times: list[datetime]) -> None:
+    def build_row(item_id: str, time: datetime) -> Sequence[object]:
         item = items_by_id[item_id]
-        state = item.get_state(hour.timestamp())
+        state = item.get_state(time.timestamp())
         remaining = state.units_available if item.record.is_limited else None
-        return item_id, hour, item.get_displayed_price(state), remaining
+        return item_id, time, item.get_displayed_price(state), remaining
 
     items_by_id = {
         format_item_id(roblox_id=item.record.id, is_bundle=item.record.item_type == "Bundle"): item
         for item in items
     }
     stored_ids = sorted(items_by_id.keys() & session.exec(select(CatalogItem.item_id)))
-    rows = (build_row(item_id, hour) for hour in hours for item_id in stored_ids)
+    rows = (build_row(item_id, time) for time in times for item_id in stored_ids)
     _copy_rows(session, "catalog_sample (item_id, sampled_at, price, remaining)", rows)
 
 

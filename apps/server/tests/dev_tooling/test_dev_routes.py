@@ -6,6 +6,7 @@ from dev.clock import OffsetClock
 from dev.data import StandInData
 from dev.router import DevControls
 from dev.sample.dataset import SampleDataset
+from dev.sample.items import FIRST_ITEM_ID
 from dev.smtp_sink import SmtpSink, serve_smtp_sink
 
 ITEM_ID = "88000000001"
@@ -110,6 +111,15 @@ def test_refresh_fills_the_history_up_to_a_moved_clock(client, data):
     client.post("/dev/refresh")
 
     assert [trend is not None for trend in get_trends(client)] == [True, True, True]
+
+
+def test_the_last_day_of_sample_prices_has_no_gap(client, data):
+    data.has_history = True
+
+    client.post("/dev/refresh")
+
+    points = client.get(f"/catalog/{FIRST_ITEM_ID}").json()["recentPrices"]
+    assert {point["price"] for point in points} == {100}
 
 
 def test_failing_mode_spares_the_dev_routes(client):
