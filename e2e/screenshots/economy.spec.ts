@@ -6,6 +6,7 @@ const { fixedAt100, oftenSold, inflated, inStock, neverSold } = SAMPLE_ITEMS;
 test('Economy', async ({ page, phone }) => {
   await phone.launch('/economy');
   await expect(page.getByText(oftenSold.name)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Ad from/ })).toBeAttached();
   await phone.captureScreen('economy');
   await page.getByRole('tab', { name: 'User-made' }).click();
   await phone.captureScreen('economy-user-made');
@@ -18,7 +19,8 @@ test('Economy', async ({ page, phone }) => {
   await expect(page.getByText(/Offline · as of/).filter({ visible: true })).toBeVisible();
   await phone.captureScreen('economy-offline');
   await page.getByText(oftenSold.name).click();
-  await expect(page.getByText('Price history isn’t saved yet')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Daily price/ })).toBeVisible();
+  await page.getByText('Rarity').scrollIntoViewIfNeeded();
   await phone.captureScreen('item-offline');
 });
 
@@ -84,7 +86,12 @@ test('Watchlist and Alerts', async ({ page, phone, server }) => {
   await page.getByRole('button', { name: 'Mark all as read' }).click();
   await server.setItemPrice(inflated.itemId, 45_000);
   await expect(getAlertRows(page)).toHaveCount(2);
+  // A restart removes the alert's toast, which would cover the rows.
+  await phone.launch('/alerts');
+  await expect(getAlertRows(page)).toHaveCount(2);
   await phone.captureScreen('alerts');
+  await page.getByRole('button', { name: 'Watchlist' }).click();
+  await phone.captureScreen('watchlist');
 
   await phone.launchOffline('/watchlist');
   await expect(page.getByText(/Offline · as of/).filter({ visible: true })).toBeVisible();

@@ -16,7 +16,7 @@ test('Live Stats with data', async ({ phone, page }) => {
   await phone.captureScreen('stats-offline');
 
   await getMetricCard(page, 'Like ratio').click();
-  await expect(page.getByText('You’re offline')).toBeVisible();
+  await expect(page.getByText('Recent trend')).toBeVisible();
   await phone.captureScreen('metric-offline');
 });
 
@@ -66,6 +66,10 @@ test('server error without a cache', async ({ phone, page }) => {
   await phone.launch('/stats');
   await expect(page.getByText('Couldn’t load this')).toBeVisible();
   await phone.captureScreen('stats-error');
+
+  await phone.launch(PLAYERS_PATH);
+  await expect(page.getByText('Couldn’t load this')).toBeVisible();
+  await phone.captureScreen('metric-error');
 });
 
 test('a server with one sample', async ({ phone, page, startServer }) => {

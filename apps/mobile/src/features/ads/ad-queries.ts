@@ -1,6 +1,8 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
+import { millisecondsInHour } from 'date-fns/constants';
 import { desc, sum } from 'drizzle-orm';
 
+import { zSponsorCard } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';
 import type { Orm } from '@/db/database';
 import { useLocalQuery } from '@/db/local-queries';
@@ -9,6 +11,9 @@ import { useSettings } from '@/db/settings';
 import { useAgeBand } from '@/features/account/age-band';
 import type { Genre } from '@/lib/genres';
 import { useServices } from '@/services/services-context';
+
+/** The server shows each card for an hour. */
+const CARD_STALE_TIME_MS = millisecondsInHour;
 
 /** A backup or an import can carry the setting, so it counts only with this phone's age answer. */
 export function useHasAdConsent(): boolean | undefined {
@@ -47,7 +52,11 @@ export function useSponsorCardQuery({ isEnabled }: { isEnabled: boolean }) {
   return useQuery({
     queryKey: [SERVER_QUERY_KEY, 'ads', genre],
     queryFn: isEnabled && genre !== undefined ? () => ads.fetchCard(genre) : skipToken,
+    meta: { schema: zSponsorCard },
+    staleTime: CARD_STALE_TIME_MS,
+    refetchInterval: CARD_STALE_TIME_MS,
     // The card is a row of a virtualized list, and mounts again on each scroll or search.
+    gcTime: Infinity,
     refetchOnMount: false,
     retryOnMount: false,
   });

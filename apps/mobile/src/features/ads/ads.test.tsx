@@ -1,7 +1,10 @@
 import { listRequests, signInOnPhone } from '@test/factories/account';
+import { buildSessions } from '@test/factories/sessions';
 import { renderWithProviders } from '@test/render';
-import { createTestServices } from '@test/services';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestServices, type TestServices } from '@test/services';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { ReactNode } from 'react';
 
 import { saveRecord } from '@/db/records';
 import { playSessionTable } from '@/db/schema/profile';
@@ -22,24 +25,26 @@ const CARD = {
 };
 const AD = { name: /^Ad from/ };
 
-let services;
+const SESSIONS = buildSessions([
+  { genre: 'RPG', minutes: 20 },
+  { genre: 'RPG', minutes: 20 },
+  { genre: 'Tycoon', minutes: 45 },
+]);
+
+let services: TestServices;
+
 beforeEach(async () => {
   jest.useRealTimers();
   services = await createTestServices();
   services.server.respond('GET /ads', CARD);
   await services.database.write(async (transaction) => {
-    for (const [index, [genre, minutes]] of [
-      ['RPG', 20],
-      ['RPG', 20],
-      ['Tycoon', 45],
-    ].entries()) {
-      const session = { id: `${index}`, gameName: 'Game', genre, minutes, date: '2027-01-09' };
+    for (const session of SESSIONS) {
       await saveRecord(transaction, playSessionTable, session);
     }
   });
 });
 
-function renderWithAd(element = null) {
+function renderWithAd(element?: ReactNode) {
   renderWithProviders(
     <>
       <SponsorCard />
@@ -49,7 +54,7 @@ function renderWithAd(element = null) {
   );
 }
 
-async function giveConsent(birthYear) {
+async function giveConsent(birthYear: string) {
   await screen.findByRole('button', AD);
   fireEvent.press(screen.getByRole('switch'));
   fireEvent.changeText(await screen.findByLabelText('Birth year'), birthYear);
@@ -66,10 +71,10 @@ describe('sponsor card', () => {
     renderWithAd();
     await screen.findByRole('button', AD);
 
-    const [{ query, headers, body }] = listRequests(services, 'GET /ads');
+    const [request] = listRequests(services, 'GET /ads');
 
-    expect({ query, body }).toEqual({ query: {}, body: undefined });
-    expect(Object.keys(headers.toJSON())).toEqual(['Accept']);
+    expect({ query: request?.query, body: request?.body }).toEqual({ query: {}, body: undefined });
+    expect(Object.keys(request?.headers.toJSON() ?? {})).toEqual(['Accept']);
   });
 
   test('with consent, the request carries only the top genre', async () => {
@@ -106,7 +111,20 @@ describe('sponsor card', () => {
     await waitFor(() => expect(services.linkOpener.openedUrls).toEqual([CARD.link]));
   });
 
-  test('a house card fills the slot when the server is unreachable', async () => {
+  test('a card that scrolls back into view after 10 minutes makes no request', async () => {
+    const { rerender } = renderWithProviders(<SponsorCard />, services);
+    await screen.findByRole('button', AD);
+    rerender(<></>);
+    await act(() => jest.advanceTimersByTimeAsync(10 * millisecondsInMinute));
+
+    rerender(<SponsorCard />);
+    await act(() => jest.advanceTimersByTimeAsync(millisecondsInMinute));
+
+    expect(screen.getByRole('button', AD)).toBeOnTheScreen();
+    expect(listAdQueries()).toHaveLength(1);
+  });
+
+  test('a fallback card fills the slot when the server is unreachable', async () => {
     services.server.disconnect();
 
     renderWithAd();

@@ -13,6 +13,7 @@ import { SkeletonBlock } from '@/components/skeleton';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { showToast } from '@/components/toast';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { useHasPlus } from '@/features/plus/plus-queries';
 import { openFirstUrl } from '@/services/link-opener';
 import { useServices } from '@/services/services-context';
@@ -20,8 +21,12 @@ import { colors } from '@/theme/tokens';
 
 import { useSponsorCardQuery } from './ad-queries';
 
-const CARD_HEIGHT = 100;
 const TOKEN_SIZE = 44;
+/** On a narrower screen, the text needs the width of the token. */
+const MIN_TOKEN_SCREEN_WIDTH = 375;
+/** `height` is at a font scale of 1, and fits the line counts. */
+const REGULAR_LAYOUT = { height: 100, titleLineCount: 1, descriptionLineCount: 2 };
+const LARGE_TEXT_LAYOUT = { height: 124, titleLineCount: 2, descriptionLineCount: 3 };
 
 /** Fills the slot when no card was ever fetched, so that the rows below it never move. */
 const FALLBACK_CARD: SponsorCardContent = {
@@ -32,19 +37,28 @@ const FALLBACK_CARD: SponsorCardContent = {
   link: '/sessions/new',
 };
 
+function useCardLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  const layout = useIsLargeText() ? LARGE_TEXT_LAYOUT : REGULAR_LAYOUT;
+  return {
+    ...layout,
+    height: layout.height * Math.max(1, fontScale),
+    hasToken: width / fontScale >= MIN_TOKEN_SCREEN_WIDTH,
+  };
+}
+
 /** The labelled ad of a screen. Its height is the same in every state. */
 export function SponsorCard() {
   const hasPlus = useHasPlus();
   const { data, errorUpdateCount } = useSponsorCardQuery({ isEnabled: hasPlus === false });
-  const { fontScale } = useWindowDimensions();
-  const height = CARD_HEIGHT * Math.max(1, fontScale);
+  const { height, hasToken } = useCardLayout();
   const card = data ?? (errorUpdateCount > 0 ? FALLBACK_CARD : null);
 
   if (hasPlus) return null;
-  if (card) return <LoadedCard card={card} height={height} />;
+  if (card) return <LoadedCard card={card} />;
   return (
     <Card aria-hidden layout="row" style={[styles.card, { height }]}>
-      <SkeletonBlock width={TOKEN_SIZE} height={TOKEN_SIZE} radius={TOKEN_SIZE} />
+      {hasToken && <SkeletonBlock width={TOKEN_SIZE} height={TOKEN_SIZE} radius={TOKEN_SIZE} />}
       <Column isFlexible gap="sm">
         <SkeletonBlock width="60%" />
         <SkeletonBlock width="85%" />
@@ -53,7 +67,8 @@ export function SponsorCard() {
   );
 }
 
-function LoadedCard({ card, height }: { card: SponsorCardContent; height: number }) {
+function LoadedCard({ card }: { card: SponsorCardContent }) {
+  const { height, hasToken, titleLineCount, descriptionLineCount } = useCardLayout();
   const { linkOpener } = useServices();
   const isAppRoute = card.link.startsWith('/');
 
@@ -72,7 +87,7 @@ function LoadedCard({ card, height }: { card: SponsorCardContent; height: number
       onPress={() => void openLink()}
       style={[styles.card, { height }]}
     >
-      <ArtToken icon={megaphone} color={colors.highlight} size={TOKEN_SIZE} />
+      {hasToken && <ArtToken icon={megaphone} color={colors.highlight} size={TOKEN_SIZE} />}
       <Column isFlexible>
         <Row>
           <Chip label="Ad" color={colors.warning} />
@@ -80,10 +95,10 @@ function LoadedCard({ card, height }: { card: SponsorCardContent; height: number
             {card.sponsorName}
           </Text>
         </Row>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={titleLineCount}>
           {card.title}
         </Text>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={descriptionLineCount}>
           {card.description}
         </Text>
       </Column>

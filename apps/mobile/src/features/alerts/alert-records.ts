@@ -10,7 +10,7 @@ import { createNameBasedId } from '@/lib/ids';
 import { evaluatePrice } from './alert-rules';
 import { readWatches } from './watches';
 
-const isUnread = eq(alertTable.read, false);
+const UNREAD_CONDITION = eq(alertTable.read, false);
 
 /** Returns the alerts, newest first. */
 export function useAlerts() {
@@ -25,7 +25,7 @@ export function useUnreadAlertCount(): number {
   const { data } = useLocalQuery({
     key: ['unread-alert-count'],
     tables: [alertTable],
-    read: (orm) => orm.select({ unreadCount: count() }).from(alertTable).where(isUnread),
+    read: (orm) => orm.select({ unreadCount: count() }).from(alertTable).where(UNREAD_CONDITION),
   });
   return data?.[0]?.unreadCount ?? 0;
 }
@@ -35,7 +35,8 @@ export async function markAlertsRead(
   transaction: Transaction,
   itemId: string | null,
 ): Promise<void> {
-  const condition = itemId === null ? isUnread : and(isUnread, eq(alertTable.itemId, itemId));
+  const condition =
+    itemId === null ? UNREAD_CONDITION : and(UNREAD_CONDITION, eq(alertTable.itemId, itemId));
   for (const alert of await transaction.orm.select().from(alertTable).where(condition)) {
     await saveRecord(transaction, alertTable, { ...alert, read: true });
   }

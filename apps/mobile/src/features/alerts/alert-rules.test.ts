@@ -5,7 +5,7 @@ import { TEST_NOW } from '@test/database';
 import type { PriceType } from '@/api/generated/types.gen';
 import type { WatchState } from '@/db/schema/alerts';
 
-import { evaluatePrice, getSpikePrice, type Target } from './alert-rules';
+import { evaluatePrice, getBaselineChangePct, getSpikePrice, type Target } from './alert-rules';
 
 interface Sample {
   price: number | null;
@@ -15,15 +15,23 @@ interface Sample {
 
 const NO_TARGET: Target = { targetPrice: null, targetDirection: null };
 
-/** Evaluates `samples` in order, and returns the alert kind of each and the last baseline. */
-function evaluateSamples(baselinePrice: number | null, samples: Sample[], target = NO_TARGET) {
-  let state: WatchState = {
+function buildState(overrides: Partial<WatchState>): WatchState {
+  return {
     id: '7',
-    baselinePrice,
-    baselinePriceType: baselinePrice === null ? null : 'list',
+    baselinePrice: 100,
+    baselinePriceType: 'list',
     lastAlertAt: null,
     isTargetAnnounced: false,
+    ...overrides,
   };
+}
+
+/** Evaluates `samples` in order, and returns the alert kind of each and the last baseline. */
+function evaluateSamples(baselinePrice: number | null, samples: Sample[], target = NO_TARGET) {
+  let state = buildState({
+    baselinePrice,
+    baselinePriceType: baselinePrice === null ? null : 'list',
+  });
   const kinds = samples.map(({ price, priceType = 'list', hour = 0 }) => {
     const item = { price, priceType: price === null ? null : priceType };
     const result = evaluatePrice({ item, target, state, now: addHours(TEST_NOW, hour) });
@@ -85,6 +93,18 @@ describe('spikes', () => {
   });
 });
 
+test.each([
+  { baselinePrice: 100, price: 112, priceType: 'list', expectedChangePct: 12 },
+  { baselinePrice: 100, price: 900, priceType: 'resale', expectedChangePct: null },
+  { baselinePrice: 100, price: null, priceType: null, expectedChangePct: null },
+  { baselinePrice: 0, price: 50, priceType: 'list', expectedChangePct: null },
+] as const)(
+  'a $priceType price of $price differs from a list baseline of $baselinePrice by $expectedChangePct percent',
+  ({ baselinePrice, expectedChangePct, ...item }) => {
+    expect(getBaselineChangePct(buildState({ baselinePrice }), item)).toBe(expectedChangePct);
+  },
+);
+
 describe('targets', () => {
   const below80: Target = { targetPrice: 80, targetDirection: 'below' };
 
@@ -103,6 +123,22 @@ describe('targets', () => {
 
     expect(evaluateSamples(100, [{ price: 150 }], target).kinds).toEqual(['above']);
   });
+
+  test.each([
+    { baselinePrice: 100, baselinePriceType: 'list', expectedOldPrice: 100 },
+    { baselinePrice: 60, baselinePriceType: 'list', expectedOldPrice: 80 },
+    { baselinePrice: 100, baselinePriceType: 'resale', expectedOldPrice: 80 },
+  ] as const)(
+    'a drop to a list price of 80 from a $baselinePriceType baseline of $baselinePrice has an old price of $expectedOldPrice',
+    ({ expectedOldPrice, ...baseline }) => {
+      const state = buildState(baseline);
+      const item = { price: 80, priceType: 'list' } as const;
+
+      const { alert } = evaluatePrice({ item, target: below80, state, now: TEST_NOW });
+
+      expect(alert?.oldPrice).toBe(expectedOldPrice);
+    },
+  );
 
   test('a target shares the limit of one alert a day', () => {
     const samples = [{ price: 116 }, { price: 70, hour: 1 }, { price: 70, hour: 24 }];

@@ -9,8 +9,10 @@ const COOLDOWN_MS = millisecondsInDay;
 
 export type Target = Pick<WatchedItem, 'targetPrice' | 'targetDirection'>;
 
+type ItemPrice = Pick<ItemSummary, 'price' | 'priceType'>;
+
 interface PriceCheck {
-  item: Pick<ItemSummary, 'price' | 'priceType'>;
+  item: ItemPrice;
   target: Target;
   state: WatchState;
   now: Date;
@@ -24,6 +26,18 @@ interface PriceCheckResult {
 /** Returns the lowest price that is a spike, or null while there is no baseline to rise from. */
 export function getSpikePrice(baselinePrice: number | null): number | null {
   return baselinePrice ? Math.ceil((baselinePrice * (100 + SPIKE_PCT)) / 100) : null;
+}
+
+/** Returns null if the price types differ, since a list price and a resale price are not comparable. */
+function getComparableBaseline(state: WatchState, { priceType }: ItemPrice): number | null {
+  return state.baselinePriceType === priceType ? state.baselinePrice : null;
+}
+
+/** Returns the change that the spike rule compares with `SPIKE_PCT`, or null if there is none. */
+export function getBaselineChangePct(state: WatchState, item: ItemPrice): number | null {
+  const baselinePrice = getComparableBaseline(state, item);
+  if (!baselinePrice || item.price === null) return null;
+  return ((item.price - baselinePrice) * 100) / baselinePrice;
 }
 
 export function isTargetReached(price: number, { targetPrice, targetDirection }: Target): boolean {
@@ -49,9 +63,8 @@ export function evaluatePrice({ item, target, state, now }: PriceCheck): PriceCh
   if (getCooldownEnd(state, now)) return { state: unchangedState, alert: null };
 
   const resetState = { ...unchangedState, baselinePrice: price, baselinePriceType: priceType };
-  // A list price and a resale price are not comparable.
-  const spikePrice =
-    state.baselinePriceType === priceType ? getSpikePrice(state.baselinePrice) : null;
+  const baselinePrice = getComparableBaseline(state, item);
+  const spikePrice = getSpikePrice(baselinePrice);
   const isSpike = spikePrice !== null && price >= spikePrice;
   const targetKind = isAtTarget && !state.isTargetAnnounced ? target.targetDirection : null;
   const kind = targetKind ?? (isSpike ? 'spike' : null);
@@ -60,6 +73,21 @@ export function evaluatePrice({ item, target, state, now }: PriceCheck): PriceCh
   }
   return {
     state: { ...resetState, lastAlertAt: now.toISOString(), isTargetAnnounced: isAtTarget },
-    alert: { kind, oldPrice: state.baselinePrice ?? price, newPrice: price, priceType },
+    alert: {
+      kind,
+      oldPrice: getOldPrice(kind, baselinePrice, price),
+      newPrice: price,
+      priceType,
+    },
   };
+}
+
+/** Returns `price` unless the move from `baselinePrice` has the direction that `kind` announces. */
+function getOldPrice(
+  kind: PriceAlert['kind'],
+  baselinePrice: number | null,
+  price: number,
+): number {
+  if (baselinePrice === null) return price;
+  return kind === 'below' ? Math.max(baselinePrice, price) : Math.min(baselinePrice, price);
 }

@@ -1,3 +1,6 @@
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { format } from 'date-fns/format';
+
 import type { PriceAlert } from '@/db/schema/alerts';
 import { formatPrice, INFLATION_TITLE, PRICE_TYPE_LABELS } from '@/features/items/item-text';
 import { formatInteger } from '@/lib/format';
@@ -30,8 +33,14 @@ export function summarizeAlert(alert: PriceAlert): string {
 export function describeSpikeTrigger(baselinePrice: number | null): string {
   const spikePrice = getSpikePrice(baselinePrice);
   return spikePrice === null
-    ? 'Alerts start once it has a price'
+    ? 'Alerts start once it costs Robux'
     : `Alert at ${formatInteger(spikePrice)} or more (+${SPIKE_PCT}%)`;
+}
+
+/** Dates a price that is an hour or more older than the rest of its list, else returns null. */
+export function describeOutdatedPrice(sampleTime: string, newestSampleTime: string): string | null {
+  if (differenceInHours(newestSampleTime, sampleTime) < 1) return null;
+  return `Price as of ${format(sampleTime, 'MMM d, h:mm a')}`;
 }
 
 export function describeTarget({ targetPrice, targetDirection }: Target): string | null {

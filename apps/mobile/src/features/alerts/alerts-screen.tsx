@@ -12,7 +12,7 @@ import { useLocalMutation } from '@/db/local-queries';
 import { markAlertsRead, useAlerts, useUnreadAlertCount } from './alert-records';
 import { AlertRow } from './alert-row';
 import { SPIKE_PCT } from './alert-rules';
-import { DeliveryNote, DeniedPermissionNotice, useLastCheckedLabel } from './check-status';
+import { DeliveryNote, PermissionNotice, useLastCheckedLabel } from './check-status';
 import { EmptyList } from './empty-list';
 import { useWatchedPrices } from './use-price-alerts';
 import { useWatches } from './watches';
@@ -42,7 +42,7 @@ export function AlertsScreen() {
       {hasWatches && (
         <>
           <QueryStatus query={pricesQuery} sampledAt={pricesQuery.data?.checkedAt} />
-          <DeniedPermissionNotice />
+          <PermissionNotice />
         </>
       )}
     </ListScreen>

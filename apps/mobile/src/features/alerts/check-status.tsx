@@ -2,9 +2,10 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 
 import { LinkRow, RowGroup } from '@/components/list-row';
 import { Text } from '@/components/text';
+import { useSettings } from '@/db/settings';
 import { formatAge } from '@/lib/dates';
 import { useServices } from '@/services/services-context';
-import { usePushPermission } from '@/services/use-push-permission';
+import { usePushPermission, useRequestPushPermission } from '@/services/use-push-permission';
 import { useNow } from '@/services/use-time';
 import { colors } from '@/theme/tokens';
 
@@ -20,18 +21,26 @@ export function useLastCheckedLabel(): string | undefined {
   return `Last checked ${formatAge(checkedAt, now)}`;
 }
 
-export function DeniedPermissionNotice() {
+/** A restored watchlist has never prompted for permission, so "undetermined" needs a notice too. */
+export function PermissionNotice() {
   const { push } = useServices();
-  if (usePushPermission() !== 'denied') return null;
+  const { alertNotifications } = useSettings();
+  const permission = usePushPermission();
+  const requestPermission = useRequestPushPermission();
+  if (!alertNotifications || permission === undefined || permission === 'granted') return null;
 
+  const action =
+    permission === 'denied'
+      ? { label: 'Enable in system settings', onPress: () => void push.openSystemSettings() }
+      : { label: 'Tap to turn them on', onPress: () => requestPermission() };
   return (
     <RowGroup>
       <LinkRow
         title="Notifications are off"
-        description="Alerts still show in the app. Enable in system settings"
+        description={`Alerts still show here. ${action.label}.`}
         icon={BellOff}
         color={colors.warning}
-        onPress={() => void push.openSystemSettings()}
+        onPress={action.onPress}
       />
     </RowGroup>
   );

@@ -13,7 +13,7 @@ interface EmptyListProps {
   message: string;
 }
 
-/** Takes the place of the watchlist's or the alert list's rows, and leads to Economy. */
+/** The loading, error and empty states of Watchlist and Alerts. */
 export function EmptyList({ query, ...content }: EmptyListProps) {
   if (query.data === undefined) {
     return (

@@ -8,7 +8,8 @@ import { WholeNumberField } from '@/components/forms/text-field';
 import { TextButton } from '@/components/text-button';
 import { showToast, showUndoToast } from '@/components/toast';
 import { useLocalMutation } from '@/db/local-queries';
-import { formatPrice } from '@/features/items/item-text';
+import { formatRobux } from '@/features/items/item-text';
+import { formatInteger } from '@/lib/format';
 import { colors } from '@/theme/tokens';
 
 import type { Target } from './alert-rules';
@@ -34,7 +35,7 @@ export function TargetDialog({ item, target, onDismiss }: TargetDialogProps) {
     resolver: zodResolver(createTargetSchema(price)),
     defaultValues: {
       targetDirection: targetDirection ?? 'below',
-      targetPrice: targetPrice === null ? '' : String(targetPrice),
+      targetPrice: targetPrice === null ? '' : formatInteger(targetPrice),
     },
   });
 
@@ -53,7 +54,7 @@ export function TargetDialog({ item, target, onDismiss }: TargetDialogProps) {
     <FormDialog
       form={form}
       title="Target price"
-      message={`Price now: ${formatPrice(price)}. You get at most one alert a day for this item.`}
+      message={`Price now: ${formatRobux(price)}. At most one alert a day.`}
       onSubmit={submitTarget}
       onDismiss={onDismiss}
     >

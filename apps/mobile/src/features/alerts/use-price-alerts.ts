@@ -2,7 +2,9 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect } from 'react';
+import { z } from 'zod';
 
+import { zItemList } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';
 import { showToast } from '@/components/toast';
 import { watchedItemTable, type PriceAlert } from '@/db/schema/alerts';
@@ -12,6 +14,11 @@ import { useServices } from '@/services/services-context';
 import { summarizeAlert } from './alert-text';
 import { ALERT_TASK_NAME, checkPrices } from './price-check';
 import { useWatches } from './watches';
+
+const watchedPricesSchema = z.object({
+  items: zItemList.shape.items,
+  checkedAt: z.iso.datetime().optional(),
+});
 
 function showAlertToast(alerts: readonly PriceAlert[]): void {
   const [firstAlert] = alerts;
@@ -37,10 +44,12 @@ export function useWatchedPrices() {
     queryFn: async () => {
       const { items, announcedAlerts } = await checkPrices(services);
       showAlertToast(announcedAlerts);
-      return { items, checkedAt: services.clock.getNow().toISOString() };
+      // An empty watchlist makes no request, so it must not count as a check of a later watch.
+      const checkedAt = items.length > 0 ? services.clock.getNow().toISOString() : undefined;
+      return { items, checkedAt };
     },
     refetchOnWindowFocus: 'always',
-    meta: { tables: [watchedItemTable] },
+    meta: { tables: [watchedItemTable], schema: watchedPricesSchema },
   });
 }
 

@@ -7,14 +7,16 @@ import { IconButton } from '@/components/icon-button';
 import { ListRow, RowGroup } from '@/components/list-row';
 import { ListScreen } from '@/components/list-screen';
 import { QueryStatus } from '@/components/query-status';
+import { Text } from '@/components/text';
 import type { WatchedItem } from '@/db/schema/alerts';
 import { indexNewestItems, useListedItems } from '@/features/items/item-queries';
 import { ItemRow } from '@/features/items/item-row';
 import { ItemThumbnail } from '@/features/items/item-thumbnail';
 
-import { describeSpikeTrigger, describeTarget } from './alert-text';
+import { getBaselineChangePct } from './alert-rules';
+import { describeOutdatedPrice, describeSpikeTrigger, describeTarget } from './alert-text';
 import { AlertsButton } from './alerts-button';
-import { DeliveryNote, DeniedPermissionNotice, useLastCheckedLabel } from './check-status';
+import { DeliveryNote, PermissionNotice, useLastCheckedLabel } from './check-status';
 import { EmptyList } from './empty-list';
 import { useWatchedPrices } from './use-price-alerts';
 import { useUnwatchItem } from './use-unwatch-item';
@@ -28,6 +30,7 @@ export function WatchlistScreen() {
   const subtitle = useLastCheckedLabel() ?? 'Items you get alerts for';
   const unwatchItem = useUnwatchItem();
   const rows = watches.map((watch) => ({ watch, item: itemsById.get(watch.watchedItem.id) }));
+  const newestSampleTime = getNewestSampleTime(rows);
 
   return (
     <ListScreen
@@ -36,7 +39,9 @@ export function WatchlistScreen() {
       }
       data={rows}
       keyExtractor={({ watch }) => watch.watchedItem.id}
-      renderItem={({ item: row }) => <WatchRow {...row} onUnwatch={unwatchItem} />}
+      renderItem={({ item: row }) => (
+        <WatchRow {...row} newestSampleTime={newestSampleTime} onUnwatch={unwatchItem} />
+      )}
       onRefresh={pricesQuery.refetch}
       empty={
         <EmptyList
@@ -50,8 +55,9 @@ export function WatchlistScreen() {
     >
       {rows.length > 0 && (
         <>
-          <QueryStatus query={pricesQuery} sampledAt={getNewestSampleTime(rows)} />
-          <DeniedPermissionNotice />
+          <QueryStatus query={pricesQuery} sampledAt={newestSampleTime} />
+          <PermissionNotice />
+          <Text variant="caption">Change since you added it, or its last alert</Text>
         </>
       )}
     </ListScreen>
@@ -69,14 +75,25 @@ interface WatchRowProps {
   watch: Watch;
   /** Undefined while neither the server nor the cache has the item. */
   item: ItemSummary | undefined;
+  newestSampleTime: string | undefined;
   onUnwatch: (watchedItem: WatchedItem) => void;
 }
 
-function WatchRow({ watch: { watchedItem, state }, item, onUnwatch }: WatchRowProps) {
+function WatchRow({
+  watch: { watchedItem, state },
+  item,
+  newestSampleTime,
+  onUnwatch,
+}: WatchRowProps) {
   if (item) {
     const target = describeTarget(watchedItem);
-    const trigger = describeSpikeTrigger(state.baselinePrice);
-    return <ItemRow item={item} description={target ? `${trigger}\nTarget: ${target}` : trigger} />;
+    const lines = [
+      describeSpikeTrigger(state.baselinePrice),
+      target && `Target: ${target}`,
+      newestSampleTime && describeOutdatedPrice(item.fetchedAt, newestSampleTime),
+    ];
+    const changePct = getBaselineChangePct(state, item);
+    return <ItemRow item={{ ...item, changePct }} description={lines.filter(Boolean).join('\n')} />;
   }
   return (
     <RowGroup>

@@ -16,7 +16,7 @@ interface EconomyPlaceholderProps {
   onClearSearch: () => void;
 }
 
-/** Takes the place of the rows while there are none. */
+/** The loading, error and empty states of the item list. */
 export function EconomyPlaceholder(props: EconomyPlaceholderProps) {
   const query = useItemList(props.segment);
   if (query.data === undefined && query.isError) return <QueryError query={query} />;

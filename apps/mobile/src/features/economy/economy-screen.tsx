@@ -24,6 +24,12 @@ import { useNow } from '@/services/use-time';
 import { EconomyPlaceholder } from './economy-placeholder';
 
 const SEGMENT_OPTIONS = CATALOG_SEGMENTS.map((value) => ({ value, label: SEGMENT_LABELS[value] }));
+const SALE_CHANGE_CAPTION = 'Change in sale prices over the last 3 days';
+const CHANGE_CAPTIONS: Record<CatalogSegment, string> = {
+  limited: SALE_CHANGE_CAPTION,
+  ugc: 'Daily change, or a limited’s 3-day change',
+  movers: SALE_CHANGE_CAPTION,
+};
 /** The sponsor card follows this row. */
 const SPONSOR_ROW_INDEX = 5;
 
@@ -80,9 +86,7 @@ export function EconomyScreen() {
       }
     >
       {query.data && <QueryStatus query={query} sampledAt={fetchedAt} />}
-      {segment === 'movers' && items.length > 0 && (
-        <Text variant="caption">Sale prices: last 3 days vs. the week before</Text>
-      )}
+      {items.length > 0 && <Text variant="caption">{CHANGE_CAPTIONS[segment]}</Text>}
     </ListScreen>
   );
 }

@@ -69,6 +69,7 @@ describe('Item Detail', () => {
     renderApp('/items/7', services);
 
     expect(await screen.findByText('Sold out · 500 copies')).toBeVisible();
+    expect(await screen.findByRole('img', { name: /^Daily price/ })).toBeVisible();
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeVisible();
   });
 
@@ -145,6 +146,38 @@ describe('Alerts', () => {
 
     expect(await screen.findByRole('button', { name: /^New alert.*100 to 116/ })).toBeVisible();
     expect(await screen.findByText('Notifications are off')).toBeVisible();
+  });
+
+  test('a restored watchlist offers the permission prompt', async () => {
+    await watchDefaultItem();
+    renderApp('/watchlist', services);
+
+    await pressControl('button', /^Notifications are off/);
+
+    await waitFor(() => expect(screen.queryByText('Notifications are off')).toBeNull());
+    expect(services.push.permission).toBe('granted');
+  });
+
+  test('a watch that was added offline does not count as checked', async () => {
+    services.server.timeOut('GET /catalog/prices');
+    renderApp('/watchlist', services);
+    await screen.findByText('Nothing on your watchlist');
+
+    await act(watchDefaultItem);
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.queryByText(/^Last checked/)).toBeNull();
+  });
+
+  test('the watchlist dates a price that is older than the others', async () => {
+    const outdatedItem = buildItem({ itemId: '404', fetchedAt: '2026-12-20T12:00:00Z' });
+    await watchDefaultItem();
+    await services.database.write((transaction) => watchItem(transaction, outdatedItem));
+    services.server.respond('GET /catalog/prices', buildItemList([{}, outdatedItem]));
+
+    renderApp('/watchlist', services);
+
+    expect(await screen.findAllByRole('button', { name: /Price as of Dec/ })).toHaveLength(1);
   });
 
   test('the background task runs once something is watched', async () => {

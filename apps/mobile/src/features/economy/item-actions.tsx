@@ -11,7 +11,7 @@ import { getRobloxItemUrls } from '@/features/items/item-links';
 import { openFirstUrl } from '@/services/link-opener';
 import { useServices } from '@/services/services-context';
 
-export function BuyButton({ itemId }: { itemId: string }) {
+export function BuyButton({ item: { itemId, price } }: { item: ItemSummary }) {
   const { linkOpener } = useServices();
 
   async function openRobloxPage(): Promise<void> {
@@ -20,7 +20,13 @@ export function BuyButton({ itemId }: { itemId: string }) {
     showToast({ kind: 'error', title: 'Couldn’t open Roblox', message: 'Please try again.' });
   }
 
-  return <Button label="Buy on Roblox" icon={ExternalLink} onPress={() => void openRobloxPage()} />;
+  return (
+    <Button
+      label={price === null ? 'See it on Roblox' : 'Buy on Roblox'}
+      icon={ExternalLink}
+      onPress={() => void openRobloxPage()}
+    />
+  );
 }
 
 export function ShareItemButton({ item: { itemId, name } }: { item: ItemSummary }) {

@@ -1,11 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 
 import { getErrorCode } from '@/api/errors';
 import type { ItemSummary } from '@/api/generated/types.gen';
 import { Banner } from '@/components/banner';
+import { Chip } from '@/components/chip';
 import { DetailHero, HERO_TOKEN_SIZE } from '@/components/detail-hero';
 import { Header } from '@/components/header';
 import { NotFoundScreen } from '@/components/not-found-screen';
@@ -21,17 +21,23 @@ import { isBundleId } from '@/features/items/item-links';
 import { indexNewestItems, useItemDetail, useListedItems } from '@/features/items/item-queries';
 import { describeInflation, INFLATION_TITLE } from '@/features/items/item-text';
 import { ItemThumbnail } from '@/features/items/item-thumbnail';
-import { colors, gradients } from '@/theme/tokens';
+import { useServices } from '@/services/services-context';
+import { gradients } from '@/theme/tokens';
 
 import { BuyButton, ShareItemButton } from './item-actions';
 import { ItemTiles, RarityCard } from './item-facts';
 import { PriceHistoryCard } from './price-history-card';
+import { PriceHistoryPreview } from './price-history-preview';
+import { getYesterdaySaleCount } from './price-series';
 
-type DetailQuery = ReturnType<typeof useItemDetail>;
+interface ItemContentProps {
+  item: ItemSummary;
+  query: ReturnType<typeof useItemDetail>;
+}
 
 const UNKNOWN_ITEM_CODES = ['item_not_found', 'invalid_request'];
 
-/** A list row stands in while the detail loads, and offline for an item that was never opened. */
+/** Includes the cached lists, so that an item renders while its detail loads, and offline. */
 function useNewestCopy(itemId: string, detail: ItemSummary | undefined): ItemSummary | undefined {
   const listedItems = useListedItems();
   const watchedItems = useWatchedPrices().data?.items ?? [];
@@ -67,17 +73,18 @@ export function ItemDetailScreen() {
   );
 }
 
-function listTags({ itemId, isLimited, creatorName, kind }: ItemSummary): string[] {
+function listTags({ itemId, isLimited, kind }: ItemSummary): string[] {
   const tags = [
     isLimited && 'Limited',
-    kind === 'ugc' && 'User-made',
+    kind === 'ugc' ? 'User-made' : 'By Roblox',
     isBundleId(itemId) && 'Bundle',
-    `By ${creatorName}`,
   ];
   return tags.filter((tag) => tag !== false);
 }
 
-function ItemContent({ item, query }: { item: ItemSummary; query: DetailQuery }) {
+function ItemContent({ item, query }: ItemContentProps) {
+  const { dataSourceLabel } = useServices();
+
   return (
     <Screen
       header={
@@ -86,13 +93,18 @@ function ItemContent({ item, query }: { item: ItemSummary; query: DetailQuery })
           tags={listTags(item)}
           image={<ItemThumbnail itemId={item.itemId} size={HERO_TOKEN_SIZE} />}
           gradient={gradients.violet}
-          actions={<ShareItemButton item={item} />}
+          actions={
+            <>
+              {dataSourceLabel !== null && <Chip label={dataSourceLabel} variant="glass" />}
+              <ShareItemButton item={item} />
+            </>
+          }
         />
       }
       onRefresh={query.refetch}
-      bottomBar={<BuyButton itemId={item.itemId} />}
+      bottomBar={<BuyButton item={item} />}
     >
-      <ItemTiles item={item} yesterdaySaleCount={query.data?.yesterdaySaleCount ?? null} />
+      <ItemTiles item={item} yesterdaySaleCount={getYesterdaySaleCount(item, query.data)} />
       <QueryStatus query={query} sampledAt={item.fetchedAt} />
       {item.inflationWarning && (
         <Banner
@@ -102,24 +114,15 @@ function ItemContent({ item, query }: { item: ItemSummary; query: DetailQuery })
         />
       )}
       <WatchCard item={item} />
-      <PriceHistory query={query} />
+      <PriceHistory item={item} query={query} />
       <RarityCard item={item} />
     </Screen>
   );
 }
 
-function PriceHistory({ query }: { query: DetailQuery }) {
+function PriceHistory({ item, query }: ItemContentProps) {
   if (query.data) return <PriceHistoryCard item={query.data} />;
-  if (query.isError) {
-    return (
-      <Banner
-        icon={WifiOff}
-        color={colors.textMuted}
-        title="Price history isn’t saved yet"
-        message="Once it loads, it works offline too."
-      />
-    );
-  }
+  if (query.isError) return <PriceHistoryPreview item={item} />;
   return (
     <Skeleton label="Loading price history">
       <SkeletonCard contentHeight={200} />

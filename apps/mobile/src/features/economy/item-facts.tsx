@@ -52,18 +52,21 @@ export function ItemTiles({ item, yesterdaySaleCount }: ItemTilesProps) {
 }
 
 export function RarityCard({ item }: { item: ItemSummary }) {
-  const { remaining, total, isLimited } = item;
+  const { remaining, total, isLimited, creatorName } = item;
   const stock = describeStock(item) ?? (isLimited ? 'Limited copies' : 'Unlimited copies');
 
   return (
     <Card>
       <Row isSpaceBetween isWrapping>
-        <Text variant="subheading">Rarity</Text>
+        <Text role="heading" variant="subheading">
+          Rarity
+        </Text>
         <Text variant="caption">{stock}</Text>
       </Row>
-      {remaining !== null && total !== null && (
+      {remaining !== null && remaining > 0 && total !== null && (
         <ProgressBar progress={remaining / total} label="Copies left" color={colors.highlight} />
       )}
+      <Text variant="caption">Made by {creatorName}</Text>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { Segments } from '@/components/segments';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TrendLabel } from '@/components/trend-label';
-import { formatPrice, PRICE_TYPE_LABELS } from '@/features/items/item-text';
+import { formatRobux, PRICE_TYPE_LABELS } from '@/features/items/item-text';
 import { colors } from '@/theme/tokens';
 
 import {
@@ -18,15 +18,18 @@ import {
   buildRecentPoints,
   buildWeeklyVolumeBars,
   formatDay,
+  formatDayWithYear,
+  getInitialDayCount,
+  MONTH_DAY_COUNT,
+  RECENT_DAY_COUNT,
+  YEAR_DAY_COUNT,
 } from './price-series';
 
-const RECENT_DAY_COUNT = 1;
-const MONTH_DAY_COUNT = 30;
 const RANGE_OPTIONS = [
   { value: RECENT_DAY_COUNT, label: '1D' },
   { value: 7, label: '7D' },
   { value: MONTH_DAY_COUNT, label: '30D' },
-  { value: 365, label: '1Y' },
+  { value: YEAR_DAY_COUNT, label: '1Y' },
 ];
 /** More daily bars than this would be too thin to tap. */
 const MAX_DAILY_BAR_COUNT = 60;
@@ -35,13 +38,11 @@ const NO_SALES_CONTENT = { title: 'No sales', message: 'Nobody bought it in this
 const OFF_SALE_CONTENT = { title: 'Off sale', message: 'It had no price in this period.' };
 
 export function PriceHistoryCard({ item }: { item: ItemDetail }) {
-  // One daily point is no line yet, but the samples of a new item's first hours are.
-  const [dayCount, setDayCount] = useState(
-    item.priceHistory.length > 1 ? MONTH_DAY_COUNT : RECENT_DAY_COUNT,
-  );
+  const [dayCount, setDayCount] = useState(getInitialDayCount(item));
   const isRecent = dayCount === RECENT_DAY_COUNT;
-  const showsSales = !isRecent && item.priceHistorySource === 'sales';
+  const isSaleHistory = !isRecent && item.priceHistorySource === 'sales';
   const days = item.priceHistory.slice(-dayCount);
+  const formatDate = dayCount === YEAR_DAY_COUNT ? formatDayWithYear : formatDay;
   const sampleLabel = item.priceType ? PRICE_TYPE_LABELS[item.priceType] : 'Price';
 
   return (
@@ -54,16 +55,18 @@ export function PriceHistoryCard({ item }: { item: ItemDetail }) {
         onChange={setDayCount}
       />
       <LineChart
-        label={showsSales ? 'Average sale' : sampleLabel}
+        label={isSaleHistory ? 'Average sale' : sampleLabel}
         points={isRecent ? buildRecentPoints(item) : buildDailyPoints(days)}
         color={colors.warning}
-        formatValue={formatPrice}
-        formatTime={isRecent ? undefined : formatDay}
+        formatValue={formatRobux}
+        formatTime={isRecent ? undefined : formatDate}
         formatAxisTime={isRecent ? undefined : formatDay}
-        emptyContent={showsSales ? NO_SALES_CONTENT : OFF_SALE_CONTENT}
-        trailing={showsSales && item.changePct !== null && <SaleTrend changePct={item.changePct} />}
+        emptyContent={isSaleHistory ? NO_SALES_CONTENT : OFF_SALE_CONTENT}
+        trailing={
+          isSaleHistory && item.changePct !== null && <SaleTrend changePct={item.changePct} />
+        }
       />
-      {showsSales && days.some((day) => day.saleCount) && <VolumeChart days={days} />}
+      {isSaleHistory && days.some((day) => day.saleCount) && <VolumeChart days={days} />}
     </Card>
   );
 }

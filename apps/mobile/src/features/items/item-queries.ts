@@ -3,6 +3,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
 import { getItem, listItems } from '@/api/generated/sdk.gen';
 import type { CatalogSegment, ItemSummary } from '@/api/generated/types.gen';
+import { zItemDetail, zItemList } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';
 import { useServices } from '@/services/services-context';
 
@@ -12,6 +13,7 @@ export function getItemListOptions(api: ApiClient, kind: CatalogSegment) {
   return queryOptions({
     queryKey: [SERVER_QUERY_KEY, 'catalog', 'list', kind],
     queryFn: async () => (await listItems({ client: api, query: { kind } })).data,
+    meta: { schema: zItemList },
   });
 }
 
@@ -25,14 +27,16 @@ export function useItemDetail(itemId: string) {
   return useQuery({
     queryKey: [SERVER_QUERY_KEY, 'catalog', 'detail', itemId],
     queryFn: async () => (await getItem({ client: api, path: { itemId } })).data,
+    meta: { schema: zItemDetail },
   });
 }
 
-/** Returns the items of every segment. A user-made limited occurs twice. */
+/** Returns the items of every segment, without refetching a cached list. An item can occur twice. */
 export function useListedItems(): ItemSummary[] {
-  const limitedItems = useItemList('limited').data?.items ?? [];
-  const userMadeItems = useItemList('ugc').data?.items ?? [];
-  return [...limitedItems, ...userMadeItems];
+  const { api } = useServices();
+  const limitedQuery = useQuery({ ...getItemListOptions(api, 'limited'), refetchOnMount: false });
+  const userMadeQuery = useQuery({ ...getItemListOptions(api, 'ugc'), refetchOnMount: false });
+  return [...(limitedQuery.data?.items ?? []), ...(userMadeQuery.data?.items ?? [])];
 }
 
 /** Several cached responses can hold one item. Keeps the most recent copy of each. */

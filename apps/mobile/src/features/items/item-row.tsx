@@ -11,6 +11,7 @@ import { Text } from '@/components/text';
 import { getTrendColor, TrendLabel } from '@/components/trend-label';
 import { useIsLargeText } from '@/components/use-is-large-text';
 import { formatChange } from '@/lib/format';
+import { canDrawLine } from '@/lib/samples';
 import { colors, spacing } from '@/theme/tokens';
 
 import { openItem } from './item-links';
@@ -36,7 +37,10 @@ export const ItemRow = memo(function ItemRow({ item, description }: ItemRowProps
   const { width } = useWindowDimensions();
   const caption = description ?? describeStock(item) ?? `By ${item.creatorName}`;
   const hasSparkline =
-    description === undefined && !isLargeText && width >= MIN_SPARKLINE_SCREEN_WIDTH;
+    description === undefined &&
+    canDrawLine(item.spark) &&
+    !isLargeText &&
+    width >= MIN_SPARKLINE_SCREEN_WIDTH;
 
   return (
     <Card
@@ -47,11 +51,15 @@ export const ItemRow = memo(function ItemRow({ item, description }: ItemRowProps
     >
       <ItemThumbnail itemId={item.itemId} size={48} />
       <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? 3 : 2}>
           {item.name}
         </Text>
         <Text variant="small">{caption}</Text>
-        {isLargeText && <PriceFigures item={item} />}
+        {isLargeText && (
+          <Row isWrapping style={styles.inlineFigures}>
+            <PriceFigures item={item} />
+          </Row>
+        )}
       </Column>
       {hasSparkline && (
         <Sparkline
@@ -100,5 +108,6 @@ function describeRow(item: ItemSummary, caption: string): string {
 
 const styles = StyleSheet.create({
   card: { minHeight: 76, gap: spacing.sm + 2, paddingHorizontal: spacing.md, paddingVertical: 6 },
+  inlineFigures: { rowGap: 0 },
   figures: { minWidth: 64, alignItems: 'flex-end' },
 });

@@ -33,6 +33,11 @@ export function formatPrice(price: number | null): string {
   return price > MAX_EXACT_PRICE ? formatCompact(price) : formatInteger(price);
 }
 
+/** Formats a price that has no label or heading to name its currency. */
+export function formatRobux(price: number | null): string {
+  return price ? `${formatPrice(price)} Robux` : formatPrice(price);
+}
+
 export function describeStock({
   remaining,
   total,

@@ -10,6 +10,8 @@ export function useHasPlus(): boolean | undefined {
   const { data, isError } = useQuery({
     queryKey: ENTITLEMENT_QUERY_KEY,
     queryFn: () => billing.entitlement(),
+    // The sponsor card mounts again on each scroll, which must not query the store.
+    refetchOnMount: false,
   });
   return data ?? (isError ? false : undefined);
 }

@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Metric } from '@/api/generated/types.gen';
 import { Sparkline } from '@/components/charts/sparkline';
-import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { TrendLabel } from '@/components/trend-label';
+import { canDrawLine } from '@/lib/samples';
 import { colors, spacing } from '@/theme/tokens';
 
 import { getMetricAppearance } from './metric-appearance';
@@ -15,41 +15,47 @@ export const SPARKLINE_HEIGHT = 40;
 
 interface MetricValueProps {
   metric: Metric;
-  isSpaceBetween?: boolean;
+  /** Where the change goes: next to the value, at the far end of its line, or below it. */
+  layout: 'adjacent' | 'spread' | 'stacked';
 }
 
-/** The value and its change, or "Collecting data". */
-export function MetricValue({ metric, isSpaceBetween }: MetricValueProps) {
+/** The value and its change, or "Collecting data". Its height depends only on `layout`. */
+export function MetricValue({ metric, layout }: MetricValueProps) {
   return (
-    <Row gap="xs" isWrapping isSpaceBetween={isSpaceBetween} style={styles.valueRow}>
+    <View style={[layout !== 'stacked' && styles.singleLine, styles[layout]]}>
       {metric.value === null ? (
         <Text variant="subheading" color={colors.textMuted}>
           Collecting data
         </Text>
       ) : (
         <>
-          <Text variant="figure">{formatMetricValue(metric.value, metric.unit)}</Text>
+          <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit style={styles.value}>
+            {formatMetricValue(metric.value, metric.unit)}
+          </Text>
           <TrendLabel changePct={metric.changePct} />
         </>
       )}
-    </Row>
+    </View>
   );
 }
 
-/** Until two samples make a line, a dashed frame marks where it will appear. */
-export function MetricSparkline({ metric }: { metric: Metric }) {
-  const sampleCount = metric.spark.filter((value) => value !== null).length;
+interface MetricSparklineProps {
+  metric: Metric;
+  height?: number;
+}
 
+/** Until two samples make a line, a dashed frame marks where it will appear. */
+export function MetricSparkline({ metric, height = SPARKLINE_HEIGHT }: MetricSparklineProps) {
   return (
-    <View style={styles.sparkline}>
-      {sampleCount < 2 && <View style={[StyleSheet.absoluteFill, styles.dashedFrame]} />}
-      {sampleCount > 0 && (
+    <View style={{ height }}>
+      {!canDrawLine(metric.spark) && <View style={[StyleSheet.absoluteFill, styles.dashedFrame]} />}
+      {metric.spark.some((value) => value !== null) && (
         <Sparkline
           label={metric.label}
           values={getSparkValues(metric)}
           color={getMetricAppearance(metric.key).color}
           formatValue={(value) => formatMetricValue(value, metric.unit)}
-          height={SPARKLINE_HEIGHT}
+          height={height}
         />
       )}
     </View>
@@ -57,8 +63,11 @@ export function MetricSparkline({ metric }: { metric: Metric }) {
 }
 
 const styles = StyleSheet.create({
-  valueRow: { minHeight: 30, alignContent: 'center' },
-  sparkline: { height: SPARKLINE_HEIGHT },
+  singleLine: { minHeight: 30, flexDirection: 'row', alignItems: 'center' },
+  adjacent: { gap: spacing.sm },
+  spread: { justifyContent: 'space-between' },
+  stacked: { minHeight: 48 },
+  value: { flexShrink: 1 },
   dashedFrame: {
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { getErrorCode } from '@/api/errors';
 import type { Metric, MetricDetail, TopGame } from '@/api/generated/types.gen';
 import { Card } from '@/components/card';
+import { Chip } from '@/components/chip';
 import { DetailHero } from '@/components/detail-hero';
 import { Header } from '@/components/header';
 import { NotFoundScreen } from '@/components/not-found-screen';
@@ -14,10 +15,12 @@ import { Text } from '@/components/text';
 import { getTrendColor } from '@/components/trend-label';
 import { useRecordOpening } from '@/db/activity';
 import { formatChange } from '@/lib/format';
+import { useServices } from '@/services/services-context';
 
 import { MethodCard } from './method-card';
 import { getMetricAppearance } from './metric-appearance';
 import { MetricChart } from './metric-chart';
+import { MetricChartPreview } from './metric-chart-preview';
 import {
   COMPARISON_LABELS,
   formatMetricValue,
@@ -49,7 +52,13 @@ export function MetricDetailScreen() {
           <SkeletonCard contentHeight={64} />
         </Skeleton>
       )}
-      {query.isLoadingError && <QueryError query={query} />}
+      {query.isLoadingError && !metric && <QueryError query={query} />}
+      {query.isLoadingError && metric && (
+        <>
+          <QueryStatus query={query} sampledAt={list?.fetchedAt} />
+          <MetricChartPreview metric={metric} />
+        </>
+      )}
       {query.data && (
         <>
           <QueryStatus query={query} sampledAt={getSampleTime(query.data, query.dataUpdatedAt)} />
@@ -69,6 +78,7 @@ function getSampleTime({ sparkStep, updatedAt }: Metric, receivedAtMs: number): 
 }
 
 function MetricHeader({ metric }: { metric: Metric | undefined }) {
+  const { dataSourceLabel } = useServices();
   if (!metric) return <Header title="Live Stats" hasBackButton hasOverlap />;
 
   const { icon, gradient } = getMetricAppearance(metric.key);
@@ -79,6 +89,7 @@ function MetricHeader({ metric }: { metric: Metric | undefined }) {
       tags={tags.filter((tag) => tag !== undefined)}
       icon={icon}
       gradient={gradient}
+      actions={dataSourceLabel !== null && <Chip label={dataSourceLabel} variant="glass" />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Metric } from '@/api/generated/types.gen';
 import { Card } from '@/components/card';
@@ -14,6 +14,8 @@ import { describeMetric, formatFootnote } from './metric-format';
 import { openMetric } from './open-metric';
 
 const SKELETON_CARD_COUNT = 4;
+/** On a narrower screen, at a font scale of 1, a card's value and change do not fit one line. */
+const MIN_SINGLE_LINE_SCREEN_WIDTH = 390;
 
 export function MetricGrid({ metrics }: { metrics: Metric[] }) {
   return (
@@ -49,6 +51,10 @@ function GridCell({ children }: { children: ReactNode }) {
 }
 
 function MetricCard({ metric }: { metric: Metric }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isFullWidth = useIsLargeText();
+  const isSingleLine = isFullWidth || width / fontScale >= MIN_SINGLE_LINE_SCREEN_WIDTH;
+
   return (
     <Card
       aria-label={describeMetric(metric)}
@@ -57,9 +63,9 @@ function MetricCard({ metric }: { metric: Metric }) {
       }}
       style={styles.card}
     >
-      <Column style={styles.figures}>
+      <Column>
         <Text variant="caption">{metric.label}</Text>
-        <MetricValue metric={metric} isSpaceBetween />
+        <MetricValue metric={metric} layout={isSingleLine ? 'spread' : 'stacked'} />
       </Column>
       <MetricSparkline metric={metric} />
       <Text variant="small">{formatFootnote(metric)}</Text>
@@ -73,5 +79,4 @@ const styles = StyleSheet.create({
   halfWidthCell: { flexGrow: 1, flexBasis: '40%' },
   fullWidthCell: { width: '100%' },
   card: { flexGrow: 1, gap: spacing.xs, padding: spacing.md },
-  figures: { flexGrow: 1 },
 });

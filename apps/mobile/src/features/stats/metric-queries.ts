@@ -2,6 +2,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
 import { getMetric, listMetrics } from '@/api/generated/sdk.gen';
+import { zMetricDetail, zMetricList } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';
 import { useServices } from '@/services/services-context';
 
@@ -11,6 +12,7 @@ export function getMetricListOptions(api: ApiClient) {
   return queryOptions({
     queryKey: [SERVER_QUERY_KEY, 'metrics', 'list'],
     queryFn: async () => (await listMetrics({ client: api })).data,
+    meta: { schema: zMetricList },
   });
 }
 
@@ -24,5 +26,6 @@ export function useMetricDetail(key: string) {
   return useQuery({
     queryKey: [SERVER_QUERY_KEY, 'metrics', 'detail', key],
     queryFn: async () => (await getMetric({ client: api, path: { key } })).data,
+    meta: { schema: zMetricDetail },
   });
 }

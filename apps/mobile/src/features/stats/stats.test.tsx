@@ -105,12 +105,12 @@ describe('Metric Detail', () => {
     expect(screen.getByRole('img', { name: /from 100 to 200/ })).toBeOnTheScreen();
   });
 
-  test('the card’s value stays when the detail fails to load', async () => {
+  test('the card’s value and sparkline stay when the detail fails to load', async () => {
     services.server.timeOut(DETAIL_ROUTE);
 
     await userEvent.press(await openStats());
 
-    expect(await screen.findByText('Couldn’t load this')).toBeOnTheScreen();
+    expect(await screen.findByText('Recent trend')).toBeOnTheScreen();
     expect(screen.getByRole('group', { name: 'Latest: 7.42M' })).toBeOnTheScreen();
   });
 

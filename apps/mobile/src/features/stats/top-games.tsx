@@ -33,7 +33,7 @@ export function TopGamesCard({ metric, games }: { metric: Metric; games: TopGame
       >
         <Column>
           <Text variant="caption">{metric.label}</Text>
-          <MetricValue metric={metric} />
+          <MetricValue metric={metric} layout="adjacent" />
           <Text variant="small">{formatFootnote(metric)}</Text>
         </Column>
         <Column isFlexible={!isLargeText}>
@@ -60,10 +60,12 @@ export function TopGameRows({ games }: { games: TopGame[] }) {
           style={styles.row}
         >
           <GameThumbnail game={game} size={THUMBNAIL_SIZE} />
-          <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
-            {game.name}
-          </Text>
-          <Text variant="caption">{formatCompact(game.playing)}</Text>
+          <Column isFlexible style={isLargeText ? styles.stackedText : styles.row}>
+            <Text variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.name}>
+              {game.name}
+            </Text>
+            <Text variant="caption">{formatCompact(game.playing)}</Text>
+          </Column>
           <Icon icon={ChevronRight} size={16} color={colors.textMuted} />
         </Touchable>
       ))}
@@ -74,5 +76,6 @@ export function TopGameRows({ games }: { games: TopGame[] }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  name: { flex: 1 },
+  stackedText: { paddingVertical: spacing.xs },
+  name: { flexGrow: 1, flexShrink: 1 },
 });
