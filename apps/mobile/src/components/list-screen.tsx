@@ -8,6 +8,8 @@ import { ScreenFrame, type ScaffoldProps } from './screen-frame';
 
 const CELL_PADDING = 5;
 const LIST_PADDING = spacing.lg - CELL_PADDING;
+/** FlashList mounts twice this many dp of rows beyond the viewport. A sort or filter renders them all. */
+const DRAW_DISTANCE = 200;
 // FlashList otherwise follows the first visible row to its new index after a sort or a filter.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -51,15 +53,18 @@ export function ListScreen<Item>({
           {...listProps}
           {...scrollProps}
           renderItem={renderCell}
+          drawDistance={DRAW_DISTANCE}
           keyboardDismissMode="on-drag"
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           contentContainerStyle={styles.content}
           ListHeaderComponent={
             <>
               <View style={styles.header}>{header}</View>
-              {Boolean(children) && (
-                <View style={[styles.section, styles.introduction]}>{children}</View>
-              )}
+              <View style={styles.section}>
+                {children}
+                {/* Ends the section with a gap, unless `children` draws nothing. */}
+                <View />
+              </View>
             </>
           }
           ListEmptyComponent={<View style={styles.section}>{empty}</View>}
@@ -74,6 +79,5 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: LIST_PADDING },
   header: { marginHorizontal: -LIST_PADDING },
   section: { gap: spacing.md, paddingHorizontal: CELL_PADDING },
-  introduction: { paddingBottom: spacing.md },
   cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING, paddingBottom: CELL_PADDING * 2 },
 });

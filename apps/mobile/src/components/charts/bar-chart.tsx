@@ -74,7 +74,8 @@ export function BarChart({
         summary={describeBars(label, bars, formatValue)}
         onLayout={onLayout}
         onScrub={(x) => {
-          setSelectedLabel(bars[Math.max(0, Math.floor(x / bandWidth))]?.label);
+          const index = Math.min(Math.max(Math.floor(x / bandWidth), 0), bars.length - 1);
+          setSelectedLabel(bars[index]?.label);
         }}
         style={{ height: height + TIME_AXIS_HEIGHT }}
       >

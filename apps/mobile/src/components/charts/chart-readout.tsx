@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '../stack';
 import { Text } from '../text';
+
+const MIN_READOUT_WIDTH = 150;
 
 interface ChartReadoutProps {
   value: string;
@@ -12,9 +14,11 @@ interface ChartReadoutProps {
 
 /** The selected value above a chart. Its width does not follow its text, so scrubbing moves nothing. */
 export function ChartReadout({ value, caption, trailing }: ChartReadoutProps) {
+  const { fontScale } = useWindowDimensions();
+
   return (
     <Row isWrapping>
-      <Column style={styles.readout}>
+      <Column style={[styles.readout, { flexBasis: MIN_READOUT_WIDTH * fontScale }]}>
         <Text variant="heading" numberOfLines={1}>
           {value}
         </Text>
@@ -27,6 +31,6 @@ export function ChartReadout({ value, caption, trailing }: ChartReadoutProps) {
 
 const styles = StyleSheet.create({
   // The readout takes the spare width of a shared line; wrapped content fills its own line.
-  readout: { flexGrow: 1000, flexBasis: 150 },
+  readout: { flexGrow: 1000 },
   trailing: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 import { scaleLinear, scaleTime } from 'd3-scale';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 
 import { findExtremes, type ChartPoint } from './series';
@@ -10,8 +11,6 @@ const TIME_TICK_COUNT = 7;
 const LABEL_CHARACTER_WIDTH = 9;
 /** A label may extend this far into the card's padding. */
 const MAX_LABEL_OVERFLOW = 16;
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 export interface PlotSize {
   width: number;
@@ -80,10 +79,10 @@ export function removeOverlappingTicks(ticks: readonly AxisTick[]): AxisTick[] {
 }
 
 function chooseAxisPattern(durationMs: number): string {
-  if (durationMs < 6 * HOUR_MS) return 'h:mm';
-  if (durationMs < 2 * DAY_MS) return 'h a';
-  if (durationMs < 8 * DAY_MS) return 'EEE';
-  if (durationMs < 150 * DAY_MS) return 'MMM d';
+  if (durationMs < 6 * millisecondsInHour) return 'h:mm';
+  if (durationMs < 2 * millisecondsInDay) return 'h a';
+  if (durationMs < 8 * millisecondsInDay) return 'EEE';
+  if (durationMs < 150 * millisecondsInDay) return 'MMM d';
   return 'MMM ’yy';
 }
 

@@ -1,4 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useDeferredValue } from 'react';
 
 import { getErrorMessage } from '@/api/errors';
 import { Banner } from '@/components/banner';
@@ -23,6 +24,8 @@ const CHART_SKELETON_HEIGHT = 178;
 export function GameOverview({ game, data }: { game: Game; data: GameData }) {
   const { detailQuery, listQuery, outrankedPct, isUnknownToServer } = data;
   const detail = detailQuery.data;
+  // The insights are below the fold, so the screen's first frame does not wait for them.
+  const deferredDetail = useDeferredValue(detail, null);
   const peak = detail
     ? {
         label: formatPeakLabel(detail.history, detail.game.fetchedAt),
@@ -54,7 +57,7 @@ export function GameOverview({ game, data }: { game: Game; data: GameData }) {
       {game.earningsIndex !== null && (
         <EarningsCard earningsIndex={game.earningsIndex} outrankedPct={outrankedPct} />
       )}
-      {detail && <GameInsights detail={detail} />}
+      {deferredDetail && <GameInsights detail={deferredDetail} />}
     </>
   );
 }

@@ -50,8 +50,9 @@ export function HeatMap({ weekHours }: { weekHours: readonly WeekHour[] }) {
           <HeatMapRow
             key={weekdayName}
             weekdayName={weekdayName}
-            dayHours={weekHours.filter((weekHour) => weekHour.weekdayIndex === weekdayIndex)}
-            selectedHour={selectedHour}
+            weekdayIndex={weekdayIndex}
+            weekHours={weekHours}
+            selectedHour={selectedHour?.weekdayIndex === weekdayIndex ? selectedHour : undefined}
             onSelect={setSelection}
           />
         ))}
@@ -64,13 +65,22 @@ export function HeatMap({ weekHours }: { weekHours: readonly WeekHour[] }) {
 
 interface HeatMapRowProps {
   weekdayName: string;
-  dayHours: readonly WeekHour[];
+  weekdayIndex: number;
+  weekHours: readonly WeekHour[];
+  /** Set only on the row that holds it, so that scrubbing leaves the other rows alone. */
   selectedHour: WeekHour | undefined;
   onSelect: (weekHour: WeekHour) => void;
 }
 
-function HeatMapRow({ weekdayName, dayHours, selectedHour, onSelect }: HeatMapRowProps) {
+function HeatMapRow({
+  weekdayName,
+  weekdayIndex,
+  weekHours,
+  selectedHour,
+  onSelect,
+}: HeatMapRowProps) {
   const { width, onLayout } = useMeasuredWidth();
+  const dayHours = weekHours.filter((weekHour) => weekHour.weekdayIndex === weekdayIndex);
   const cells = HOURS.map((hour) => dayHours.find((weekHour) => weekHour.hour === hour));
   const summary = dayHours[0] ? `busiest at ${formatHour(dayHours[0].hour)}` : 'no data';
 

@@ -1,4 +1,4 @@
-import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useQueryClient, type InvalidateOptions, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -35,7 +35,9 @@ export function useLiveUpdates(): void {
         if (event === 'refresh') invalidateTopics(queryClient, parseChangedTopics(data));
         if (event !== 'ready') return;
         useConnectionStore.setState({ isConnected: true });
-        if (mayHaveMissedEvents.current) invalidateTopics(queryClient, ALL_TOPICS);
+        if (!mayHaveMissedEvents.current) return;
+        // The return to the foreground or the network has just started most of these requests.
+        invalidateTopics(queryClient, ALL_TOPICS, { cancelRefetch: false });
       },
       onDisconnect() {
         mayHaveMissedEvents.current = true;
@@ -54,8 +56,12 @@ function parseChangedTopics(data: string): string[] {
   }
 }
 
-function invalidateTopics(queryClient: QueryClient, topics: string[]): void {
+function invalidateTopics(
+  queryClient: QueryClient,
+  topics: string[],
+  options?: InvalidateOptions,
+): void {
   for (const topic of topics) {
-    void queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY, topic] });
+    void queryClient.invalidateQueries({ queryKey: [SERVER_QUERY_KEY, topic] }, options);
   }
 }

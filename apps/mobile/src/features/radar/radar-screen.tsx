@@ -5,32 +5,22 @@ import type { GameSummary } from '@/api/generated/types.gen';
 import { Banner } from '@/components/banner';
 import { ListScreen } from '@/components/list-screen';
 import { QueryStatus } from '@/components/query-status';
-import { useIsLargeText } from '@/components/use-is-large-text';
 import { SponsorCard } from '@/features/ads/sponsor-card';
 import { useGameList } from '@/features/games/game-queries';
 import { GameRow } from '@/features/games/game-row';
 import { colors } from '@/theme/tokens';
 
 import { ALL_GENRES } from './game-filters';
-import { GAME_SORTS, type RankedGame, type SortKey } from './game-sorts';
+import { GAME_SORTS, type SortKey } from './game-sorts';
 import { GenreFilters } from './genre-filters';
-import { Podium, PODIUM_GAME_COUNT } from './podium';
+import { Podium } from './podium';
 import { GameLookup, MissingList, NoMatches } from './radar-empty-states';
 import { RadarHeader } from './radar-header';
-import { selectGames } from './select-games';
 import { SortBar } from './sort-bar';
 import { useGameSearch } from './use-game-search';
+import { SPONSOR_ROW, useRadarRows, type ListRow } from './use-radar-rows';
 
 const NO_GAMES: readonly GameSummary[] = [];
-const SPONSOR_ROW = 'sponsor';
-const SPONSOR_ROW_INDEX = 5;
-
-type ListRow = RankedGame | typeof SPONSOR_ROW;
-
-function insertSponsorRow(rows: readonly RankedGame[]): readonly ListRow[] {
-  if (rows.length === 0) return rows;
-  return [...rows.slice(0, SPONSOR_ROW_INDEX), SPONSOR_ROW, ...rows.slice(SPONSOR_ROW_INDEX)];
-}
 
 function renderRow({ item }: { item: ListRow }) {
   return item === SPONSOR_ROW ? <SponsorCard /> : <GameRow game={item.game} rank={item.rank} />;
@@ -42,13 +32,12 @@ export function RadarScreen() {
   const [genreFilter, setGenreFilter] = useState<string>(ALL_GENRES);
   const [sortKey, setSortKey] = useState<SortKey>('earningsIndex');
   const search = useGameSearch(games);
-  const isLargeText = useIsLargeText();
 
-  const rankedGames = selectGames(games, { genreFilter, sortKey, searchText: search.text });
-  const isSearching = search.text.trim() !== '';
-  const hasPodium =
-    !isSearching && !isLargeText && rankedGames[PODIUM_GAME_COUNT - 1]?.rank === PODIUM_GAME_COUNT;
-  const rows = hasPodium ? rankedGames.slice(PODIUM_GAME_COUNT) : rankedGames;
+  const { rankedGames, isSearching, hasPodium, rows } = useRadarRows(games, {
+    genreFilter,
+    sortKey,
+    searchText: search.text,
+  });
 
   function renderEmptyState() {
     if (search.isLookup) return <GameLookup search={search} />;
@@ -62,7 +51,7 @@ export function RadarScreen() {
   return (
     <ListScreen
       header={<RadarHeader list={query.data} search={search} />}
-      data={isSearching ? rows : insertSponsorRow(rows)}
+      data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => (row === SPONSOR_ROW ? row : row.game.universeId)}
       getItemType={(row) => (row === SPONSOR_ROW ? row : 'game')}

@@ -22,10 +22,13 @@ export function useListPrefetch(): void {
 
   useEffect(() => {
     if (!isOnline || !isInForeground) return;
-    void queryClient.prefetchQuery(getGameListOptions(api));
-    void queryClient.prefetchQuery({ ...getMetricListOptions(api), ...KEEP_IN_MEMORY });
-    for (const segment of CATALOG_SEGMENTS) {
-      void queryClient.prefetchQuery({ ...getItemListOptions(api, segment), ...KEEP_IN_MEMORY });
-    }
+    // A failure stays in its query's state, and the screen shows it.
+    void Promise.allSettled([
+      queryClient.query(getGameListOptions(api)),
+      queryClient.query({ ...getMetricListOptions(api), ...KEEP_IN_MEMORY }),
+      ...CATALOG_SEGMENTS.map((segment) =>
+        queryClient.query({ ...getItemListOptions(api, segment), ...KEEP_IN_MEMORY }),
+      ),
+    ]);
   }, [api, queryClient, isOnline, isInForeground]);
 }
