@@ -23,7 +23,7 @@ export type RecordInput<Table extends RecordTable> = Omit<Table['$inferSelect'],
 /** Describes a table of user records to export, import, backup and deletion. */
 export interface RecordType<Table extends RecordTable = RecordTable> {
   table: Table;
-  /** Validates one imported record. */
+  /** Validates one record, when it is saved and when it is imported. */
   schema: z.ZodObject;
   /** What users call these records, in the import preview. */
   label: string;
@@ -35,8 +35,12 @@ export function defineRecordType<Table extends RecordTable>(type: RecordType<Tab
   return type;
 }
 
+/** Years 1000 to 2999, which keep four digits through date arithmetic and time zone shifts. */
+const SUPPORTED_YEAR = /^[12]\d{3}-/;
+
 /** Normalises to UTC, because timestamps are stored and sorted as text. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .transform((text) => new Date(text).toISOString());
-export const localDateSchema = z.iso.date();
+  .transform((text) => new Date(text).toISOString())
+  .pipe(z.string().regex(SUPPORTED_YEAR));
+export const localDateSchema = z.iso.date().regex(SUPPORTED_YEAR);

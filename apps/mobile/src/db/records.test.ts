@@ -2,7 +2,7 @@ import { createTestClock, createTestDatabase, TEST_NOW } from '@test/database';
 
 import { deleteRecord, findRecord, saveRecord } from './records';
 import { tombstoneTable } from './schema/device';
-import { checklistTickTable as table } from './schema/creator';
+import { balanceChangeTable, checklistTickTable as table } from './schema/creator';
 
 const saveTick = (id) => (transaction) => saveRecord(transaction, table, { id });
 const deleteTick = (id) => (transaction) => deleteRecord(transaction, table, id);
@@ -39,6 +39,17 @@ test('saving a deleted record again removes its tombstone', async () => {
   await database.write(saveTick('step'));
 
   expect(await database.read(listTombstones)).toEqual([]);
+});
+
+test('a record that an import would refuse is not saved', async () => {
+  const database = await createTestDatabase();
+  const change = { id: 'change-1', kind: 'spent', amount: -1, date: '2027-02-30' };
+
+  const write = database.write((transaction) =>
+    saveRecord(transaction, balanceChangeTable, change),
+  );
+
+  await expect(write).rejects.toMatchObject({ issues: [{ path: ['date'] }] });
 });
 
 test('a failed transaction stores nothing', async () => {

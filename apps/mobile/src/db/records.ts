@@ -3,6 +3,7 @@ import { and, eq, getTableName, sql } from 'drizzle-orm';
 
 import type { Transaction } from './database';
 import type { RecordInput, RecordTable } from './record-type';
+import { RECORD_TYPES } from './record-types';
 import { modificationClockTable, tombstoneTable } from './schema/device';
 
 /** Returns the later of `minimum` and the highest modification time so far plus 1. */
@@ -23,7 +24,10 @@ export async function advanceModificationClock(
   return row.lastModifiedAt;
 }
 
-/** Inserts `record`, or replaces the record with its `id`. */
+/**
+ * Inserts `record`, or replaces the record with its `id`. Rejects a record that an import would
+ * refuse, since one such record makes the export and the backup unreadable.
+ */
 export async function saveRecord<Table extends RecordTable>(
   transaction: Transaction,
   table: Table,
@@ -31,6 +35,7 @@ export async function saveRecord<Table extends RecordTable>(
 ): Promise<void> {
   const { orm, now, changedTables } = transaction;
   const row = { ...record, modifiedAt: await advanceModificationClock(transaction, now.getTime()) };
+  RECORD_TYPES.find((type) => type.table === table)?.schema.parse(row);
   await orm
     .insert<RecordTable>(table)
     .values(row)

@@ -20,13 +20,13 @@ export type EarningEntry = RecordInput<typeof earningEntryTable>;
 export const earningEntryType = defineRecordType({
   table: earningEntryTable,
   schema: createSelectSchema(earningEntryTable, {
-    month: (schema) => schema.regex(/^\d{4}-(0[1-9]|1[0-2])$/),
+    month: (schema) => schema.regex(/^[12]\d{3}-(0[1-9]|1[0-2])$/),
     amount: (schema) => schema.min(0).max(MAX_ROBUX_AMOUNT),
   }),
   label: 'Earnings',
 });
 
-/** A change of the balance other than an earning. `amount` is signed. */
+/** A change of the balance other than an earning. `amount` is negative, except in an adjustment. */
 export const balanceChangeTable = sqliteTable('balance_change', {
   ...recordColumns,
   kind: text({ enum: ['adjustment', 'spent', 'cashed_out'] }).notNull(),
@@ -38,7 +38,10 @@ export type BalanceChange = RecordInput<typeof balanceChangeTable>;
 
 export const balanceChangeType = defineRecordType({
   table: balanceChangeTable,
-  schema: createSelectSchema(balanceChangeTable, { date: localDateSchema }),
+  schema: createSelectSchema(balanceChangeTable, { date: localDateSchema }).refine(
+    ({ kind, amount }) => kind === 'adjustment' || amount < 0,
+    { path: ['amount'] },
+  ),
   label: 'Balance changes',
 });
 

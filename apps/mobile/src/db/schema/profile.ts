@@ -30,6 +30,8 @@ export const playedGameKey = sql<string>`coalesce(${playSessionTable.universeId}
 export const playSessionType = defineRecordType({
   table: playSessionTable,
   schema: createSelectSchema(playSessionTable, {
+    // The ID becomes part of URLs.
+    universeId: (schema) => schema.regex(/^\d+$/),
     gameName: (schema) => schema.max(MAX_STORED_TEXT_LENGTH),
     minutes: (schema) => schema.min(1).max(MAX_SESSION_MINUTES),
     date: localDateSchema,

@@ -83,7 +83,14 @@ test('a deletion and an addition on the phone reach the server', async () => {
 
 test('a session that is restored twice counts once', async () => {
   const [oldPhone, newPhone] = [await createPhone(), await createPhone()];
-  const session = { id: 'a', gameName: 'Obby', genre: 'Other', minutes: 45, date: '2027-01-09' };
+  const session = {
+    id: 'a',
+    universeId: null,
+    gameName: 'Obby',
+    genre: 'Other',
+    minutes: 45,
+    date: '2027-01-09',
+  };
   await oldPhone.database.write((transaction) =>
     saveRecord(transaction, playSessionTable, session),
   );

@@ -39,7 +39,11 @@ export function ImportPreviewDialog({ preview, onClose }: ImportPreviewDialogPro
     },
   });
   const lines = preview.changes
-    .map((changes) => ({ label: changes.type.label, description: describeChanges(changes) }))
+    .map((changes) => ({
+      label: changes.type.label,
+      description: describeChanges(changes),
+      color: changes.deletedCount > 0 ? colors.warning : colors.success,
+    }))
     .filter(({ description }) => description !== '');
 
   if (lines.length === 0) {
@@ -49,7 +53,7 @@ export function ImportPreviewDialog({ preview, onClose }: ImportPreviewDialogPro
         icon={CircleCheck}
         iconColor={colors.success}
         title="Nothing new"
-        message="This phone is already up to date with that file."
+        message="This phone is already up to date with that file. Anything you deleted or changed since stays that way."
         onDismiss={onClose}
         actions={[{ label: 'OK', onPress: onClose }]}
       />
@@ -67,10 +71,10 @@ export function ImportPreviewDialog({ preview, onClose }: ImportPreviewDialogPro
       onCancel={onClose}
     >
       <Column gap="sm">
-        {lines.map(({ label, description }) => (
+        {lines.map(({ label, description, color }) => (
           <Row key={label} isSpaceBetween isWrapping>
             <Text variant="bodyStrong">{label}</Text>
-            <Text color={colors.success}>{description}</Text>
+            <Text color={color}>{description}</Text>
           </Row>
         ))}
       </Column>

@@ -1,5 +1,6 @@
 import { buildFriendRecord, buildUserData, encodeText } from '@test/user-data';
 
+import exportV1 from './fixtures/export-v1.json';
 import { parseUserData } from './parse-user-data';
 
 const userData = buildUserData({ friend: [buildFriendRecord({ name: 'Zoë', note: '=1+1' })] });
@@ -28,10 +29,19 @@ test.each([
   expect(() => parseUserData(bytes)).toThrow(expect.objectContaining({ code }));
 });
 
-test('names the value that is invalid', () => {
-  const invalidData = buildUserData({ setting: [{ id: 'threshold', modifiedAt: 1, value: 0 }] });
+test.each([
+  ['setting', 'value', 0],
+  ['friend', 'id', ''],
+  ['friend', 'addedAt', '0000-01-01T00:00:00+05:00'],
+  ['play_session', 'universeId', '../account'],
+  ['coach_advice', 'date', '9999-12-31'],
+  ['earning_entry', 'month', '0000-01'],
+  ['balance_change', 'amount', 400],
+])('names an invalid %s.%s', (tableName, fieldName, value) => {
+  const record = { ...exportV1.records[tableName][0], [fieldName]: value };
+  const invalidData = buildUserData({ [tableName]: [record] });
 
   expect(() => parseUserData(encodeText(JSON.stringify(invalidData)))).toThrow(
-    expect.objectContaining({ path: ['records', 'setting', 0, 'value'] }),
+    expect.objectContaining({ path: ['records', tableName, 0, fieldName] }),
   );
 });

@@ -8,7 +8,10 @@ import { RECORD_TYPES } from '@/db/record-types';
 import { tombstoneTable } from '@/db/schema/device';
 
 export const FORMAT_NAME = 'lobbylark';
+/** Increase it with any new table, field or value, since an older app would drop or refuse those. */
 export const FORMAT_VERSION = 1;
+/** Leaves room to keep counting in exact integers. */
+export const MAX_MODIFIED_AT = 2 ** 52;
 
 export interface Tombstone extends StoredRecord {
   tableName: string;
@@ -24,17 +27,17 @@ export interface UserData {
 
 const storedRecordSchema = z.object({
   id: z.string().min(1),
-  // The bound leaves room to keep counting in exact integers.
+  // Lowered, not refused: after a merge of MAX_MODIFIED_AT, the phone itself writes higher values.
   modifiedAt: z
     .int()
     .min(0)
-    .max(2 ** 52),
+    .overwrite((modifiedAt) => Math.min(modifiedAt, MAX_MODIFIED_AT)),
 });
 
 const recordListSchemas = Object.fromEntries(
   RECORD_TYPES.map(({ table, schema }) => [
     getTableName(table),
-    z.array(z.intersection(schema, storedRecordSchema)),
+    z.array(storedRecordSchema.loose().pipe(schema as z.ZodType<StoredRecord, StoredRecord>)),
   ]),
 );
 
