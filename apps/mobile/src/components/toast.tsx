@@ -87,7 +87,8 @@ function showNextToast(): void {
   }
 }
 
-function resetToasts(): void {
+/** Forgets the visible toast and the queue, so that the next toast replaces them. */
+export function resetToasts(): void {
   visibleToast = undefined;
   queuedToasts = [];
 }

@@ -1,13 +1,19 @@
+import { EMAIL } from '@test/factories/account';
 import { renderApp } from '@test/render';
 import { createTestServices } from '@test/services';
 import { buildFriendRecord, buildUserData, encodeText } from '@test/user-data';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { showToast } from '@/components/toast';
+import { tombstoneTable } from '@/db/schema/device';
 import { readSettings } from '@/db/settings';
+import { createAccountStore } from '@/features/account/account-store';
+import exportV1 from '@/features/data/fixtures/export-v1.json';
 import { MAX_IMPORT_BYTES } from '@/features/data/import-file';
 import { mergeUserData } from '@/features/data/merge';
 import { readUserData } from '@/features/data/user-data';
 
+const TOAST_DURATION_MS = 4000;
 const friend = buildFriendRecord();
 const exportWithFriend = buildUserData({ friend: [friend] });
 
@@ -33,6 +39,12 @@ async function pickFile(bytes) {
   services.fileStore.bytesToPick = bytes;
   renderApp('/settings', services);
   await press('button', /Import a file/);
+}
+
+function waitUntilDatabaseCleared() {
+  return new Promise((resolve) =>
+    services.database.subscribe((tables) => tables.has(tombstoneTable) && resolve()),
+  );
 }
 
 async function deleteEverything() {
@@ -124,7 +136,7 @@ test('an import with an invalid value names the entry and field', async () => {
 });
 
 test('deleting everything leaves no record and no tombstone', async () => {
-  await storeFriend();
+  await services.database.write((transaction) => mergeUserData(transaction, exportV1));
 
   await deleteEverything();
 
@@ -141,4 +153,53 @@ test('deleting everything removes exported files', async () => {
   await deleteEverything();
 
   expect(services.fileStore.sharedFiles).toEqual([]);
+});
+
+test('the records are deleted even when the files cannot be', async () => {
+  await storeFriend();
+  jest.spyOn(services.fileStore, 'deleteFiles').mockRejectedValue(new Error('I/O error'));
+  renderApp('/settings', services);
+  await press('button', /Delete all my data/);
+
+  await press('button', 'Delete everything');
+
+  await screen.findByText(/Not everything was deleted/);
+  expect(await readFriends()).toEqual([]);
+});
+
+test('a response that arrives during the deletion stores no record', async () => {
+  const referralCode = 'ABCD2345';
+  const redeemableUntil = '2027-01-17T00:00:00Z';
+  const summary = { referralCode, completedCount: 1, hasRedeemed: false, redeemableUntil };
+  services.server.respond('POST /installs', { installToken: 'token', referralCode });
+  services.server.handle('GET /referrals', async () => {
+    services.server.hang('GET /referrals');
+    await waitUntilDatabaseCleared();
+    return { data: summary };
+  });
+
+  await deleteEverything();
+
+  expect(await services.database.read(readUserData)).toEqual(buildUserData());
+});
+
+test('with an expired sign-in, the deletion says that the backup remains', async () => {
+  const account = { status: 'expired', userId: 'user-1', email: EMAIL };
+  await createAccountStore(services.secureStore).update(() => account);
+
+  await deleteEverything();
+
+  expect(screen.getByText(/Your backup wasn’t deleted/)).toBeOnTheScreen();
+});
+
+test('no achievement is announced after the deletion', async () => {
+  renderApp('/settings', services);
+  await press('button', /Delete all my data/);
+  act(() => showToast({ kind: 'achievement', title: 'First Look' }));
+  await press('button', 'Delete everything');
+  await screen.findByText('Your data is deleted');
+
+  await act(() => jest.advanceTimersByTimeAsync(TOAST_DURATION_MS));
+
+  expect(screen.queryByText('First Look')).toBeNull();
 });

@@ -18,13 +18,16 @@ export function useDeleteAllData() {
       // This comes first, so that no backup uploads the emptied database or restores the old one.
       await startAccountDeletion(accountStore);
       await deleteInstallToken(services);
+      // A response to an earlier request would otherwise be stored after the deletion.
+      await queryClient.cancelQueries();
+      await services.database.write(clearDatabase);
       await services.keyValueStore.clear();
       await services.push.cancelAll();
       await services.fileStore.deleteFiles();
-      await services.database.write(clearDatabase);
     },
-    onSuccess() {
-      void queryClient.resetQueries();
+    onSettled() {
+      // The write has already refreshed the queries of tables. Resetting them too would blank the app.
+      void queryClient.resetQueries({ predicate: (query) => query.meta?.tables === undefined });
     },
   });
 }
