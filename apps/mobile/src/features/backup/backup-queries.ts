@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { focusManager, queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect } from 'react';
 
@@ -15,13 +15,13 @@ const RETRY_INTERVAL_MS = 5 * millisecondsInMinute;
  * Synchronization is idempotent, so it is a query: TanStack Query runs it after sign-in, at launch,
  * on foreground and on reconnection, and shares its status between screens.
  */
-export function useBackupQuery() {
+function useBackupOptions() {
   const { api, database, clock } = useServices();
   const store = useAccountStore();
   const account = useAccount();
   const signInId = account?.status === 'signed_in' ? account.signInId : null;
 
-  return useQuery({
+  return queryOptions({
     queryKey: ['backup', signInId],
     queryFn:
       signInId === null
@@ -34,22 +34,39 @@ export function useBackupQuery() {
   });
 }
 
+/** Reports the backup's status. Opening a screen starts no run, since a run reads every record. */
+export function useBackupQuery() {
+  return useQuery({ ...useBackupOptions(), refetchOnMount: false });
+}
+
 /** Keeps the backup query active, and runs it again once the user's records stop changing. */
 export function useAutomaticBackup(): void {
   const { database } = useServices();
-  const { isEnabled, refetch } = useBackupQuery();
+  const { isEnabled, refetch } = useQuery(useBackupOptions());
 
   useEffect(() => {
     if (!isEnabled) return;
     let timeout: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = database.subscribe((changedTables) => {
+
+    function startBackup(): void {
+      clearTimeout(timeout);
+      timeout = undefined;
+      void refetch();
+    }
+
+    const unsubscribeFromWrites = database.subscribe((changedTables) => {
       if (!RECORD_TYPES.some(({ table }) => changedTables.has(table))) return;
       clearTimeout(timeout);
-      timeout = setTimeout(() => void refetch(), BACKUP_DEBOUNCE_MS);
+      timeout = setTimeout(startBackup, BACKUP_DEBOUNCE_MS);
+    });
+    // Timers stop in the background, so the last change would wait for the next visit.
+    const unsubscribeFromFocus = focusManager.subscribe((isFocused) => {
+      if (!isFocused && timeout !== undefined) startBackup();
     });
     return () => {
       clearTimeout(timeout);
-      unsubscribe();
+      unsubscribeFromWrites();
+      unsubscribeFromFocus();
     };
   }, [database, isEnabled, refetch]);
 }

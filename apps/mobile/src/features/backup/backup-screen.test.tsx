@@ -26,6 +26,7 @@ const OTHER_USER_ID = '7c9e6679-7425-40de-944b-e07fc1f90ae7';
 let services;
 beforeEach(async () => {
   jest.useRealTimers();
+  focusManager.setFocused(undefined);
   services = await createTestServices();
   services.server.respond('POST /auth/codes', { resendAfterSeconds: 60 });
   services.server.respond('POST /auth/tokens', buildSignIn());
@@ -169,6 +170,14 @@ describe('signed in', () => {
     await waitFor(() => expect(listRequests(services, 'GET /backup')).toHaveLength(2));
   });
 
+  test('leaving the app uploads a change at once', async () => {
+    await act(() => addFriend('A'));
+
+    await act(async () => focusManager.setFocused(false));
+
+    await waitFor(() => expect(listRequests(services, 'PUT /backup')).toHaveLength(2));
+  });
+
   test('a server error is shown beside the last backup time', async () => {
     services.server.refuse('GET /backup', 503, 'service_unavailable');
 
@@ -184,6 +193,17 @@ describe('signed in', () => {
     await pressButton('Back up now');
 
     expect(await screen.findByText('Backup paused')).toBeOnTheScreen();
+  });
+
+  test('a paused backup can be turned off by signing out', async () => {
+    services.server.refuse('GET /backup', 401, 'sign_in_expired');
+    await pressButton('Back up now');
+    await screen.findByText('Backup paused');
+
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
+
+    await waitFor(() => expect(screen.queryByText('Backup paused')).toBeNull());
   });
 
   test('signing out revokes the token and keeps local records', async () => {

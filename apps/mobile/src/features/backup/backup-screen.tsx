@@ -37,7 +37,7 @@ export function BackupScreen() {
           icon={Smartphone}
           color={colors.info}
           title="Ready for a new phone"
-          description="Coins, streak and badges come with you."
+          description="Sign in there, and your sessions, earnings, coins and badges come back."
         />
         <ListRow
           icon={Lock}
@@ -52,7 +52,9 @@ export function BackupScreen() {
           description="It’s used to sign you in, and never saved there."
         />
       </RowGroup>
-      {isSignedIn && <SignOutButton tone="neutral" icon={LogOut} />}
+      {(isSignedIn || account?.status === 'expired') && (
+        <SignOutButton tone="neutral" icon={LogOut} />
+      )}
     </Screen>
   );
 }
