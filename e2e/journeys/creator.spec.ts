@@ -34,6 +34,7 @@ test('a creator moves to another phone with the export file', async ({
   createPhone,
 }) => {
   await phone.launch('/creator');
+  await page.getByRole('button', { name: 'Turn on creator mode' }).click();
   await addEarnings(page, '21429');
   await expect(page.getByText('50% of 30,000')).toBeVisible();
   await phone.launch('/settings');

@@ -8,6 +8,9 @@ const EARLIER_AMOUNTS = [3400, 2700, 2350, 1900, 1250, 1400, 1050, 520, 610, 380
 
 test('creator rewards', async ({ phone, page }) => {
   await phone.launch('/creator');
+  await page.getByText('Creator mode is off').waitFor();
+  await phone.captureScreen('creator-off');
+  await page.getByRole('button', { name: 'Turn on creator mode' }).click();
   await page.getByText('Add your first earnings').waitFor();
   await phone.captureScreen('creator-empty');
 

@@ -2,6 +2,7 @@
 import {
   useMutation,
   useQuery,
+  type Query,
   type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -48,8 +49,10 @@ export function invalidateQueriesOnWrite(
   queryClient: QueryClient,
 ): Unsubscribe {
   return database.subscribe((changedTables) => {
-    void queryClient.invalidateQueries({
-      predicate: (query) => query.meta?.tables?.some((table) => changedTables.has(table)) ?? false,
-    });
+    const predicate = (query: Query) =>
+      query.meta?.tables?.some((table) => changedTables.has(table)) ?? false;
+    // Otherwise the next screen starts with outdated data, and a form keeps it as default values.
+    queryClient.removeQueries({ predicate, type: 'inactive' });
+    void queryClient.invalidateQueries({ predicate });
   });
 }

@@ -1,6 +1,6 @@
 import { createTypedIntegerSchema } from './typed-numbers';
 
-const schema = createTypedIntegerSchema({ min: 1, max: 1_000_000 });
+const schema = createTypedIntegerSchema({ min: 1, max: 1_000_000, unit: 'Robux' });
 
 test.each([
   '21429',
@@ -11,6 +11,8 @@ test.each([
   '21\u202f429',
   '２１，４２９',
   '021429',
+  '21,429 Robux',
+  '21429robux',
 ])('reads "%s" as 21429', (text) => {
   expect(schema.parse(text)).toBe(21_429);
 });
@@ -21,6 +23,7 @@ test.each([
   ['1.5', 'Use a whole number, without a dot'],
   ['1,5', 'Use a whole number. A comma only groups thousands'],
   ['-5', 'This can’t be negative'],
+  ['70%', 'Use digits only'],
   ['1e3', 'Use digits only'],
   ['0', 'Enter 1 or more'],
   ['9'.repeat(400), 'Enter 1,000,000 or less'],

@@ -15,13 +15,26 @@ function findSyntaxError(text: string): string | null {
   return 'Use digits only';
 }
 
+function removeUnit(text: string, unit: string): string {
+  return text.toLowerCase().endsWith(unit.toLowerCase())
+    ? text.slice(0, text.length - unit.length).trim()
+    : text;
+}
+
+interface TypedIntegerOptions {
+  min: number;
+  max: number;
+  /** May follow the number, as in a pasted "21,429 Robux". */
+  unit?: string;
+}
+
 /** Creates a form schema that turns typed text into an integer from `min` to `max`. */
-export function createTypedIntegerSchema({ min, max }: { min: number; max: number }) {
+export function createTypedIntegerSchema({ min, max, unit = '' }: TypedIntegerOptions) {
   return z
     .string()
     .transform((typedText, context) => {
       // NFKC turns full-width digits and no-break spaces into ASCII.
-      const text = typedText.normalize('NFKC').trim();
+      const text = removeUnit(typedText.normalize('NFKC').trim(), unit);
       const message = findSyntaxError(text);
       if (message === null) return Math.min(Number(text.replace(/\D/g, '')), Number.MAX_VALUE);
       context.addIssue({ code: 'custom', message });

@@ -31,7 +31,7 @@ export function IntegerDialog({
   ...dialogProps
 }: IntegerDialogProps) {
   const form = useForm({
-    resolver: zodResolver(z.object({ value: createTypedIntegerSchema(range) })),
+    resolver: zodResolver(z.object({ value: createTypedIntegerSchema({ ...range, unit }) })),
     defaultValues: { value: formatInteger(initialValue) },
   });
 

@@ -17,6 +17,7 @@ import { AddEarningsButton } from './add-earnings-button';
 import { calculateBalance, type Ledger } from './balance';
 import { CashOutChecklist } from './cash-out-checklist';
 import { CreatorHeader } from './creator-header';
+import { CreatorIntroduction } from './creator-introduction';
 import { CreatorSettingRow } from './creator-setting-row';
 import { CsvExportRow } from './csv-export-row';
 import { DollarValues } from './dollar-values';
@@ -73,14 +74,13 @@ function CreatorContent({ ledger, balance }: { ledger: Ledger; balance: number }
   );
 }
 
-export function CreatorScreen() {
+function CreatorDashboard() {
   const query = useLedger();
   const { commissionPct } = useSettings();
   const content = query.data && {
     ledger: query.data,
     balance: calculateBalance(query.data, commissionPct),
   };
-  useRecordOpening('creator_opened', '');
 
   return (
     <Screen header={<CreatorHeader balance={content?.balance} />} bottomBar={<AddEarningsButton />}>
@@ -94,4 +94,11 @@ export function CreatorScreen() {
       )}
     </Screen>
   );
+}
+
+export function CreatorScreen() {
+  const { creatorMode } = useSettings();
+  useRecordOpening('creator_opened', '');
+
+  return creatorMode ? <CreatorDashboard /> : <CreatorIntroduction />;
 }

@@ -3,12 +3,15 @@ import { renderApp } from '@test/render';
 import { createTestServices } from '@test/services';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { saveSettings } from '@/db/settings';
+
 import { readLedger, saveEntry } from './ledger-records';
 
 let services;
 
 beforeEach(async () => {
   services = await createTestServices();
+  await services.database.write((transaction) => saveSettings(transaction, { creatorMode: true }));
 });
 
 async function press(name, role = 'button') {
@@ -67,7 +70,7 @@ test('a new commission rate changes the balance', async () => {
   await storeEntry({ amount: 1000 });
   renderApp('/creator', services);
   await press(/Commission rate/);
-  fireEvent.changeText(screen.getByLabelText('Your share'), '30');
+  fireEvent.changeText(screen.getByLabelText('Your share'), '30%');
 
   await press('Save');
 

@@ -26,7 +26,7 @@ import { useDuplicatePrompt } from './use-duplicate-prompt';
 const SOURCE_OPTIONS = EARNING_SOURCES.map((value) => ({ value, label: SOURCE_LABELS[value] }));
 
 const earningsFormSchema = z.object({
-  amount: createTypedIntegerSchema({ min: 0, max: MAX_ROBUX_AMOUNT }),
+  amount: createTypedIntegerSchema({ min: 0, max: MAX_ROBUX_AMOUNT, unit: 'Robux' }),
   month: z.string(),
   source: z.enum(EARNING_SOURCES),
   isAfterFees: z.boolean(),

@@ -5,6 +5,7 @@ import Coins from 'lucide-react-native/icons/coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ArtToken } from '@/components/art-token';
 import type { IconSource } from '@/components/icon';
@@ -54,7 +55,7 @@ function AmountCard({ title, caption, amount, icon, color, ...handlers }: Amount
     >
       <ArtToken icon={icon} color={color} size={38} />
       <Row isFlexible isSpaceBetween isWrapping gap="xs">
-        <Column>
+        <Column style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{caption}</Text>
         </Column>
@@ -115,3 +116,7 @@ export function LedgerRowCard({ row, balance }: { row: LedgerRow; balance: numbe
     <ChangeCard change={row} balance={balance} />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+});

@@ -18,6 +18,9 @@ import { colors, MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 import { formatMonth, getMonth, listMonths, type Month } from './months';
 
+/** Roblox opened in this year. */
+const FIRST_YEAR = 2006;
+
 interface MonthDialogProps {
   value: Month;
   onChange: (month: Month) => void;
@@ -36,12 +39,16 @@ function MonthDialog({ value, onChange, onClose }: MonthDialogProps) {
       actions={[{ label: 'Cancel', tone: 'neutral', onPress: onClose }]}
     >
       <Row isSpaceBetween>
-        <IconButton
-          icon={ChevronLeft}
-          label="Previous year"
-          variant="raised"
-          onPress={() => setYear(year - 1)}
-        />
+        <View style={styles.buttonSlot}>
+          {year > FIRST_YEAR && (
+            <IconButton
+              icon={ChevronLeft}
+              label="Previous year"
+              variant="raised"
+              onPress={() => setYear(year - 1)}
+            />
+          )}
+        </View>
         <Text variant="heading">{year}</Text>
         <View style={styles.buttonSlot}>
           {`${year}-12` < currentMonth && (

@@ -27,7 +27,7 @@ const KIND_OPTIONS = WITHDRAWAL_KINDS.map((value) => ({ value, label: CHANGE_LAB
 
 const withdrawalFormSchema = z.object({
   kind: z.enum(WITHDRAWAL_KINDS),
-  amount: createTypedIntegerSchema({ min: 1, max: MAX_ROBUX_AMOUNT }),
+  amount: createTypedIntegerSchema({ min: 1, max: MAX_ROBUX_AMOUNT, unit: 'Robux' }),
   date: z.string(),
 });
 
@@ -84,9 +84,9 @@ function WithdrawalForm({ header, ledger, id }: LedgerFormProps) {
 export function WithdrawalScreen() {
   return (
     <LedgerFormLoader
-      newTitle="Robux out"
+      newTitle="Add a record"
       editTitle="Edit record"
-      subtitle="Take it off your balance"
+      subtitle="Robux you spent or cashed out"
       renderForm={(props) => <WithdrawalForm {...props} />}
     />
   );

@@ -59,7 +59,7 @@ export function FriendDialog({ friend, onClose }: FriendDialogProps) {
         control={form.control}
         name="note"
         label="Note (optional)"
-        placeholder="What you play together"
+        placeholder="What you both play"
         enterKeyHint="done"
       />
     </FormDialog>

@@ -43,6 +43,7 @@ export function ProfileLinks({ friendCount }: { friendCount: number }) {
         value={savedGames && formatInteger(savedGames.length)}
         onPress={() => router.navigate('/games/saved')}
       />
+      <CreatorRewardsRow isCreator={creatorMode} />
       <SwitchRow
         title="Creator mode"
         description="Track what your creations earn"
@@ -51,19 +52,18 @@ export function ProfileLinks({ friendCount }: { friendCount: number }) {
         value={creatorMode}
         onChange={(isOn) => saveSettings({ creatorMode: isOn })}
       />
-      {creatorMode && <CreatorRewardsRow />}
       <BackupRow />
     </RowGroup>
   );
 }
 
-function CreatorRewardsRow() {
+function CreatorRewardsRow({ isCreator }: { isCreator: boolean }) {
   const progressPct = useCashOutProgressPct();
 
   return (
     <LinkRow
       title="Creator Rewards"
-      value={progressPct === undefined ? undefined : `${progressPct}%`}
+      value={isCreator && progressPct !== undefined ? `${progressPct}%` : undefined}
       icon={twoCoins}
       color={colors.success}
       onPress={() => router.navigate('/creator')}

@@ -14,7 +14,7 @@ import { SessionForm } from './session-form';
 import { useSession } from './session-queries';
 
 const TITLE = 'Edit session';
-const SUBTITLE = 'Change the game, the time or the day';
+const SUBTITLE = 'Change what you logged';
 
 export function EditSessionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -60,12 +60,8 @@ export function findChoiceByName(
 
 /** Matches a typed name to a known game, so that typing and picking count as the same game. */
 export function resolveTypedGame(choices: readonly GameChoice[], game: PlayedGame): PlayedGame {
-  const choice = game.universeId === null ? findChoiceByName(choices, game.gameName) : undefined;
-  if (!choice) return game;
-  const hasChosenGenre = choice.universeId === null && game.genre !== 'Other';
-  return {
-    universeId: choice.universeId,
-    gameName: choice.name,
-    genre: hasChosenGenre ? game.genre : choice.genre,
-  };
+  const choice = findChoiceByName(choices, game.gameName);
+  return choice
+    ? { universeId: choice.universeId, gameName: choice.name, genre: choice.genre }
+    : game;
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useFormState, useWatch, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
@@ -21,24 +20,25 @@ export const NO_GAME: PlayedGame = { universeId: null, gameName: '', genre: 'Oth
 interface GameFieldProps {
   form: UseFormReturn<SessionInput, unknown, SessionValues>;
   choices: readonly GameChoice[];
+  isSearching: boolean;
+  onSearchingChange: (isSearching: boolean) => void;
 }
 
 /** A search box with suggestions, which collapses to the chosen game. */
-export function GameField({ form, choices }: GameFieldProps) {
+export function GameField({ form, choices, isSearching, onSearchingChange }: GameFieldProps) {
   const { control } = form;
   const [universeId, gameName, genre] = useWatch({
     control,
     name: ['universeId', 'gameName', 'genre'],
   });
   const { errors } = useFormState({ control, name: 'gameName' });
-  const [isSearching, setIsSearching] = useState(gameName === '');
 
   const setGame = (game: PlayedGame) => {
     const hasGame = game !== NO_GAME;
     form.setValue('universeId', game.universeId, { shouldDirty: true });
     form.setValue('genre', game.genre, { shouldDirty: true });
     form.setValue('gameName', game.gameName, { shouldDirty: true, shouldValidate: hasGame });
-    setIsSearching(!hasGame);
+    onSearchingChange(!hasGame);
     Keyboard.dismiss();
   };
 
@@ -49,7 +49,7 @@ export function GameField({ form, choices }: GameFieldProps) {
           control={control}
           name="gameName"
           label="Game"
-          placeholder="Search or type any game"
+          placeholder="Search any game"
           autoCorrect={false}
           enterKeyHint="done"
         />

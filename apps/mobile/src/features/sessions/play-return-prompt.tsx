@@ -7,10 +7,12 @@ import { z } from 'zod';
 import { FormDialog } from '@/components/forms/form-dialog';
 import { useServices } from '@/services/services-context';
 import { useIsInForeground } from '@/services/use-app-status';
+import { useToday } from '@/services/use-time';
 import { colors } from '@/theme/tokens';
 
 import { MinutesField } from './minutes-field';
 import { clearPendingPlay, resolvePendingPlay, type SessionSuggestion } from './pending-play';
+import { formatDayName } from './session-history';
 import { minutesSchema } from './session-schema';
 import { useLogSession } from './use-log-session';
 
@@ -42,6 +44,9 @@ function SuggestionDialog({
   onClose: () => void;
 }) {
   const logSession = useLogSession();
+  const today = useToday();
+  const subject =
+    date === today ? game.gameName : `${game.gameName} (${formatDayName(date, today)})`;
   const form = useForm({
     resolver: zodResolver(promptSchema),
     // The suggestion grows if the user leaves again, unless they have edited it.
@@ -56,9 +61,7 @@ function SuggestionDialog({
       iconColor={colors.success}
       title="Welcome back!"
       message={
-        minutes === null
-          ? `How long did you play ${game.gameName}?`
-          : `Log your time in ${game.gameName}?`
+        minutes === null ? `How long did you play ${subject}?` : `Log your time in ${subject}?`
       }
       cancelLabel="Not now"
       submitLabel="Log it"

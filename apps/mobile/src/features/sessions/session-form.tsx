@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Card } from '@/components/card';
@@ -27,6 +28,7 @@ export function SessionForm({ title, subtitle, defaultValues, onSave }: SessionF
   const goBack = useGoBack();
   const choices = useGameChoices();
   const form = useForm({ resolver: zodResolver(createSessionSchema(today)), defaultValues });
+  const [isSearching, setIsSearching] = useState(defaultValues.gameName === '');
 
   return (
     <FormScreen
@@ -34,12 +36,17 @@ export function SessionForm({ title, subtitle, defaultValues, onSave }: SessionF
       header={<Header title={title} subtitle={subtitle} hasBackButton hasOverlap />}
       submitLabel="Save session"
       onSubmit={async (values) => {
-        await onSave({ ...values, ...resolveTypedGame(choices, values) });
+        await onSave(isSearching ? { ...values, ...resolveTypedGame(choices, values) } : values);
         goBack();
       }}
     >
       <Card>
-        <GameField form={form} choices={choices} />
+        <GameField
+          form={form}
+          choices={choices}
+          isSearching={isSearching}
+          onSearchingChange={setIsSearching}
+        />
       </Card>
       <Card>
         <MinutesField control={form.control} name="minutes" />

@@ -9,7 +9,11 @@ import { playedGameSchema } from './played-game';
 
 const MAX_GAME_NAME_LENGTH = 100;
 
-export const minutesSchema = createTypedIntegerSchema({ min: 1, max: MAX_SESSION_MINUTES });
+export const minutesSchema = createTypedIntegerSchema({
+  min: 1,
+  max: MAX_SESSION_MINUTES,
+  unit: 'min',
+});
 
 export function createSessionSchema(today: LocalDate) {
   return playedGameSchema.extend({
