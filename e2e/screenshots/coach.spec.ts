@@ -97,7 +97,11 @@ test('coach without picks', async ({ phone, page }) => {
   await phone.failRequests('/coach');
   await phone.launch('/coach');
   await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+  await scrollToHeading(page, 'Today’s Picks');
   await phone.captureScreen('coach-error');
+
+  await phone.goOffline();
+  await phone.captureScreen('coach-offline-empty');
 });
 
 test('coach with picks', async ({ phone, page }) => {

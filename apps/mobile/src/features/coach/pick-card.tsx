@@ -6,6 +6,7 @@ import { Chip } from '@/components/chip';
 import { GradientCard } from '@/components/gradient-card';
 import { Row } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { GameThumbnail } from '@/features/games/game-thumbnail';
 import { getGenreLabel, shortenGenreLabel } from '@/features/games/genre-labels';
 import { openGame } from '@/features/games/open-game';
@@ -18,6 +19,7 @@ export const TOKEN_SIZE = 52;
 
 export function PickCard({ pick, width }: { pick: GamePick; width: number }) {
   const { universeId, name, genre, playing, reason, isModelGenerated } = pick;
+  const isLargeText = useIsLargeText();
   const genreLabel = shortenGenreLabel(getGenreLabel(pick));
   const playingLabel = `${formatCompact(playing)} playing`;
   const reasonLabel = isModelGenerated ? `Written by AI: ${reason}` : reason;
@@ -33,7 +35,12 @@ export function PickCard({ pick, width }: { pick: GamePick; width: number }) {
         <GlassToken size={TOKEN_SIZE}>
           <GameThumbnail game={pick} size={TOKEN_SIZE} />
         </GlassToken>
-        <Text variant="heading" color={colors.white} numberOfLines={2} style={styles.name}>
+        <Text
+          variant="heading"
+          color={colors.white}
+          numberOfLines={isLargeText ? 4 : 2}
+          style={styles.name}
+        >
           {name}
         </Text>
       </Row>

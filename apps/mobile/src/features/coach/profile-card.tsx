@@ -34,7 +34,7 @@ export function ProfileCard({ profile, chartRef }: ProfileCardProps) {
         {/* Names the app in the shared image. */}
         <Column aria-hidden style={styles.wordmark}>
           <Icon icon={Bird} size={14} color={colors.textMuted} />
-          <Text variant="small" allowFontScaling={false}>
+          <Text variant="small" maxFontSizeMultiplier={1}>
             Lobbylark
           </Text>
         </Column>

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/empty-state';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
 import { QUESTION_COUNT } from '@/db/schema/coach';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { DIMENSION_DETAILS } from './dimension-details';
 
@@ -24,7 +25,9 @@ export function QuizInvitation() {
         {Object.values(DIMENSION_DETAILS).map(({ label, color, icon }) => (
           <Column key={label} gap="xs" style={styles.dimension}>
             <ArtToken icon={icon} color={color} size={40} />
-            <Text variant="small">{label}</Text>
+            <Text variant="small" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              {label}
+            </Text>
           </Column>
         ))}
       </Row>

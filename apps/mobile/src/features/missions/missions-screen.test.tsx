@@ -84,6 +84,17 @@ describe('Missions', () => {
     expect(await screen.findByText('0/7')).toBeOnTheScreen();
   });
 
+  test('the strip still shows the streak in a new week', async () => {
+    renderApp('/missions', services);
+    await pressButton('Check in today');
+    await screen.findByText('1/7');
+
+    act(() => services.clock.setNow(new Date('2027-01-11T08:00')));
+
+    expect(await screen.findByLabelText('Monday: not checked in yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Sunday: checked in')).toBeOnTheScreen();
+  });
+
   test('an offline launch pays the reward of the cached config', async () => {
     const missions = DEFAULT_CONFIG.missions.map((mission) => ({ ...mission, coins: 15 }));
     services.server.respond('GET /config', { ...DEFAULT_CONFIG, missions });

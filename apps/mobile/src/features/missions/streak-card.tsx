@@ -2,10 +2,8 @@ import flame from '@iconify-icons/game-icons/flame';
 import present from '@iconify-icons/game-icons/present';
 import twoCoins from '@iconify-icons/game-icons/two-coins';
 import { format } from 'date-fns/format';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import Check from 'lucide-react-native/icons/check';
 import Circle from 'lucide-react-native/icons/circle';
-import Minus from 'lucide-react-native/icons/minus';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/button';
@@ -13,28 +11,37 @@ import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { Text } from '@/components/text';
-import { addLocalDays, formatLocalDate, parseLocalDate, type LocalDate } from '@/lib/dates';
+import { addLocalDays, parseLocalDate, type LocalDate } from '@/lib/dates';
 import { BORDER_WIDTH, colors, getTintColor, radii, spacing } from '@/theme/tokens';
 import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 import type { MissionDay, Wallet } from './wallet';
 
+const STRIP_DAY_COUNT = 7;
+
 const DAY_STYLES = {
   done: { icon: Check, color: colors.success, label: 'checked in' },
   open: { icon: Circle, color: colors.warning, label: 'not checked in yet' },
-  missed: { icon: Minus, color: colors.textMuted, label: 'no check-in' },
   upcoming: { icon: twoCoins, color: colors.textMuted, label: 'still to come' },
 };
 
 function getDayStyle(date: LocalDate, today: LocalDate, hasCheckIn: boolean) {
   if (hasCheckIn) return DAY_STYLES.done;
-  if (date === today) return DAY_STYLES.open;
-  return date < today ? DAY_STYLES.missed : DAY_STYLES.upcoming;
+  return date === today ? DAY_STYLES.open : DAY_STYLES.upcoming;
 }
 
-function WeekStrip({ checkInDates, today }: { checkInDates: Set<LocalDate>; today: LocalDate }) {
-  const monday = formatLocalDate(startOfISOWeek(parseLocalDate(today)));
-  const dates = Array.from({ length: 7 }, (_, index) => addLocalDays(monday, index));
+interface StreakStripProps {
+  streak: number;
+  checkInDates: Set<LocalDate>;
+  today: LocalDate;
+}
+
+/** Starts on the streak's first date, or as early as still includes `today`. */
+function StreakStrip({ streak, checkInDates, today }: StreakStripProps) {
+  const pastDayCount = Math.min(checkInDates.has(today) ? streak - 1 : streak, STRIP_DAY_COUNT - 1);
+  const dates = Array.from({ length: STRIP_DAY_COUNT }, (_, index) =>
+    addLocalDays(today, index - pastDayCount),
+  );
 
   return (
     <Row gap="xs">
@@ -84,7 +91,7 @@ export function StreakCard({ wallet, days, today, onCheckIn }: StreakCardProps) 
         </Column>
         <Text variant="caption">{`Best: ${wallet.bestStreak}`}</Text>
       </Row>
-      <WeekStrip checkInDates={checkInDates} today={today} />
+      <StreakStrip streak={wallet.streak} checkInDates={checkInDates} today={today} />
       {checkInDates.has(today) ? (
         <Row style={styles.confirmation}>
           <Icon icon={Check} size={18} color={colors.success} />

@@ -8,6 +8,7 @@ import { Card } from '@/components/card';
 import { Skeleton, SkeletonRows } from '@/components/skeleton';
 import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
+import { useIsLargeText } from '@/components/use-is-large-text';
 import { formatMinutes } from '@/lib/format';
 
 import { useUpcomingReport } from './report-queries';
@@ -20,6 +21,7 @@ const DUE_TIME_FORMAT = 'MMM d, h\u00A0a';
 /** Says when the next report is due, and what it holds so far. */
 export function NextReportCard() {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const { week, minutes } = useUpcomingReport();
 
   if (minutes === undefined) {
@@ -31,7 +33,7 @@ export function NextReportCard() {
   }
   return (
     <Card layout="row">
-      <ArtToken icon={calendar} />
+      {!isLargeText && <ArtToken icon={calendar} />}
       <Column isFlexible>
         <Text variant="bodyStrong">
           {minutes === 0 ? NO_SESSIONS_TITLE : `${formatMinutes(minutes)} logged so far`}

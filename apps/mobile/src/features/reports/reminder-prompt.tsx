@@ -5,7 +5,7 @@ export function ReminderPrompt() {
   return (
     <NotificationPrompt
       isEnabled={useSettings().weeklyReportNotifications}
-      title="Monday alert"
+      title="Weekly reminder"
       message="Know when your report is ready"
     />
   );

@@ -17,6 +17,7 @@ import { GameThumbnail } from '@/features/games/game-thumbnail';
 import { openGame } from '@/features/games/open-game';
 import { formatCount, formatInteger, formatMinutes } from '@/lib/format';
 import { colors, gradients, spacing } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE } from '@/theme/typography';
 
 import { PlaytimeCard } from './playtime-card';
 import { describePlaytimeChange, sumNumbers, type ReportGame } from './report-body';
@@ -31,7 +32,11 @@ function TotalCard({ report: { week, body } }: { report: Report }) {
           <Text variant="label" color={colors.white}>
             My Lobbylark week
           </Text>
-          <Text variant="display" color={colors.white}>
+          <Text
+            variant="display"
+            color={colors.white}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          >
             {formatMinutes(sumNumbers(body.minutesByDay))}
           </Text>
           <Text variant="caption" color={colors.white}>
