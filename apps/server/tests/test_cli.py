@@ -75,6 +75,10 @@ def test_short_secret_is_refused_without_being_printed(run_command):
     assert "hunter2" not in line
 
 
+def test_serve_refuses_a_sender_without_an_address(run_command):
+    assert "SMTP_SENDER is invalid" in get_error_line(run_command("serve", SMTP_SENDER="Lobbylark"))
+
+
 def test_serve_refuses_a_changed_account_secret(run_command):
     run_command("refresh")
 

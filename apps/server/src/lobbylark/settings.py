@@ -1,6 +1,7 @@
 """Typed settings, read from environment variables."""
 
 from contextlib import suppress
+from email.utils import parseaddr
 from pathlib import Path
 from typing import Annotated, Literal
 
@@ -27,6 +28,12 @@ def require_postgresql_url(url: str) -> str:
     raise ValueError("expected postgresql://USER:PASSWORD@HOST:PORT/DATABASE")
 
 
+def require_mail_address(sender: str) -> str:
+    if "@" not in parseaddr(sender)[1]:
+        raise ValueError("expected ADDRESS or NAME <ADDRESS>")
+    return sender
+
+
 Secret = Annotated[SecretStr, AfterValidator(require_long_secret)]
 
 
@@ -47,7 +54,7 @@ class Settings(BaseSettings):
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_sender: str | None = None
+    smtp_sender: Annotated[str, AfterValidator(require_mail_address)] | None = None
 
     roblox_base_url: HttpUrl | None = None
     roblox_request_interval_factor: float = Field(default=1, ge=0)
