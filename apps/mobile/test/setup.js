@@ -10,6 +10,10 @@ jest.mock('react-native-reanimated/mock', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: async () => undefined,
+}));
 jest.mock('expo-crypto', () => {
   const crypto = require('node:crypto');
   return {
