@@ -30,20 +30,21 @@ interface TypedIntegerOptions {
 
 /** Creates a form schema that turns typed text into an integer from `min` to `max`. */
 export function createTypedIntegerSchema({ min, max, unit = '' }: TypedIntegerOptions) {
-  return z
-    .string()
-    .transform((typedText, context) => {
+  return (
+    z
+      .string()
       // NFKC turns full-width digits and no-break spaces into ASCII.
-      const text = removeUnit(typedText.normalize('NFKC').trim(), unit);
-      const message = findSyntaxError(text);
-      if (message === null) return Math.min(Number(text.replace(/\D/g, '')), Number.MAX_VALUE);
-      context.addIssue({ code: 'custom', message });
-      return z.NEVER;
-    })
-    .pipe(
-      z
-        .number()
-        .min(min, `Enter ${formatInteger(min)} or more`)
-        .max(max, `Enter ${formatInteger(max)} or less`),
-    );
+      .overwrite((text) => removeUnit(text.normalize('NFKC').trim(), unit))
+      .superRefine((text, context) => {
+        const message = findSyntaxError(text);
+        if (message !== null) context.addIssue({ code: 'custom', message });
+      })
+      .transform((text) => Math.min(Number(text.replace(/\D/g, '')), Number.MAX_VALUE))
+      .pipe(
+        z
+          .number()
+          .min(min, `Enter ${formatInteger(min)} or more`)
+          .max(max, `Enter ${formatInteger(max)} or less`),
+      )
+  );
 }

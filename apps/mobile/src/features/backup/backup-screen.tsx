@@ -37,7 +37,7 @@ export function BackupScreen() {
           icon={Smartphone}
           color={colors.info}
           title="Ready for a new phone"
-          description="Sign in there, and your sessions, earnings, coins and badges come back."
+          description="Sign in there to get your records, coins and badges back."
         />
         <ListRow
           icon={Lock}

@@ -32,7 +32,7 @@ function describeStatus(isOnline: boolean, isFetching: boolean, error: Error | n
     const message = getBackupErrorMessage(error);
     return { icon: CloudAlert, color: colors.error, title: 'Couldn’t back up', message };
   }
-  const message = 'This phone and your backup have the same progress. We keep it that way for you.';
+  const message = 'This phone and your backup match. New progress is saved automatically.';
   return { icon: CloudCheck, color: colors.success, title: 'All backed up', message };
 }
 

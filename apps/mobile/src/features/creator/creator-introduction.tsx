@@ -30,7 +30,7 @@ export function CreatorIntroduction() {
         icon={paintBrush}
         color={colors.success}
         title="Do you make games or items?"
-        message="Keep track of the Robux that your creations earn."
+        message="Track the Robux your creations earn."
         action={{
           label: 'Turn on creator mode',
           onPress: () => saveSettings({ creatorMode: true }),

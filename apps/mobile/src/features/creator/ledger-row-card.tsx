@@ -5,7 +5,6 @@ import Coins from 'lucide-react-native/icons/coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { ArtToken } from '@/components/art-token';
 import type { IconSource } from '@/components/icon';
@@ -54,15 +53,15 @@ function AmountCard({ title, caption, amount, icon, color, ...handlers }: Amount
       {...handlers}
     >
       <ArtToken icon={icon} color={color} size={38} />
-      <Row isFlexible isSpaceBetween isWrapping gap="xs">
-        <Column style={styles.text}>
+      <Column isFlexible>
+        <Row isSpaceBetween isWrapping gap="xs">
           <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption">{caption}</Text>
-        </Column>
-        <Text variant="subheading" color={color}>
-          {signedAmount}
-        </Text>
-      </Row>
+          <Text variant="subheading" color={color}>
+            {signedAmount}
+          </Text>
+        </Row>
+        <Text variant="caption">{caption}</Text>
+      </Column>
     </RecordCard>
   );
 }
@@ -116,7 +115,3 @@ export function LedgerRowCard({ row, balance }: { row: LedgerRow; balance: numbe
     <ChangeCard change={row} balance={balance} />
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
-});

@@ -37,7 +37,7 @@ const storedRecordSchema = z.object({
 const recordListSchemas = Object.fromEntries(
   RECORD_TYPES.map(({ table, schema }) => [
     getTableName(table),
-    z.array(storedRecordSchema.loose().pipe(schema as z.ZodType<StoredRecord, StoredRecord>)),
+    z.array(schema.pipe(storedRecordSchema.loose())),
   ]),
 );
 
