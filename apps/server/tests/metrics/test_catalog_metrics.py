@@ -86,6 +86,23 @@ def test_daily_total_waits_until_every_item_is_fetched(roblox, clock, context, c
     assert get_metric(client, "trading_volume")["value"] is None
 
 
+def test_returning_item_whose_fetch_fails_keeps_the_latest_day(roblox, clock, context, client):
+    steady_item, returning_item = (
+        add_roblox_limited(roblox, clock, prices=[100]) for _ in range(2)
+    )
+    sample_catalog(context)
+    returning_item.is_listed = False
+    clock.advance(20 * DAY)
+    steady_item.sales = build_sales(clock, prices=[700], volume=10)
+    sample_catalog(context)
+    returning_item.is_listed = True
+    roblox.inject_fault("resale_data", Fault.SERVER_ERROR)
+
+    sample_catalog(context, after=timedelta(minutes=10))
+
+    assert get_metric(client, "trading_volume")["value"] == 7_000
+
+
 def test_day_that_roblox_has_not_added_yet_is_not_a_zero(roblox, clock, context, client):
     add_roblox_limited(roblox, clock, prices=[100], volume=10)
     sample_catalog(context)

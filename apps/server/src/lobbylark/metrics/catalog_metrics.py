@@ -93,7 +93,13 @@ def update_sales_metrics(*, session: Session) -> None:
     ).one()
     if oldest_fetched_at is None or has_unfetched_item:
         return
-    latest = _find_last_complete_day(session=session, oldest_fetched_at=oldest_fetched_at)
+    state = session.get(MetricState, MetricKey.TRADING_VOLUME)
+    latest = _find_last_complete_day(
+        session=session, oldest_fetched_at=oldest_fetched_at, state=state
+    )
+    # An item that returns to the searches has old sales until its next successful fetch.
+    if state is not None and latest < state.started_at:
+        return
     window = MetricWindow(
         step=Step.DAY,
         since=add_steps(latest, Step.DAY, 1 - HISTORY_DAY_COUNT),
@@ -106,13 +112,14 @@ def update_sales_metrics(*, session: Session) -> None:
         update_measured_metrics(session=session, query=query, keys=keys, window=window)
 
 
-def _find_last_complete_day(*, session: Session, oldest_fetched_at: datetime) -> datetime:
+def _find_last_complete_day(
+    *, session: Session, oldest_fetched_at: datetime, state: MetricState | None
+) -> datetime:
     """Roblox adds a day's sales some hours after midnight, so a fetch can precede them.
 
     If even the oldest fetch returned sales for its previous day, every later fetch did too.
     """
     previous_day = add_steps(truncate_to_step(oldest_fetched_at, Step.DAY), Step.DAY, -1)
-    state = session.get(MetricState, MetricKey.TRADING_VOLUME)
     is_already_published = state is not None and state.started_at >= previous_day
     sale_count = session.exec(
         select(func.count())
