@@ -16,6 +16,7 @@ from dev.app import create_dev_app
 from dev.clock import OffsetClock
 from dev.data import StandInData
 from dev.databases import build_database_url, create_database_if_missing, drop_database
+from dev.loopback import LOOPBACK_HOST
 from dev.options import (
     DEFAULT_GAME_COUNT,
     DEFAULT_ITEM_COUNT,
@@ -27,7 +28,7 @@ from dev.options import (
 from dev.roblox.server import serve_stand_in
 from dev.roblox.stand_in import RobloxStandIn
 from dev.router import DevControls
-from dev.smtp_sink import LOOPBACK_HOST, SmtpSink, serve_smtp_sink
+from dev.smtp_sink import SmtpSink, serve_smtp_sink
 from lobbylark.cli import HostOption, PortOption, run_http_server
 from lobbylark.context import create_context
 from lobbylark.database import apply_migrations

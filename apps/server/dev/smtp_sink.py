@@ -1,7 +1,6 @@
 """A loopback SMTP server that delivers nothing, and keeps the sign-in codes in memory."""
 
 import re
-import socket
 from collections.abc import Iterator
 from contextlib import contextmanager
 from email.message import Message
@@ -9,7 +8,8 @@ from email.message import Message
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message as MessageHandler
 
-LOOPBACK_HOST = "127.0.0.1"
+from dev.loopback import LOOPBACK_HOST, find_free_port
+
 SIGN_IN_CODE_PATTERN = re.compile(r"\b\d{6}\b")
 
 
@@ -26,12 +26,6 @@ class SmtpSink(MessageHandler):
     def clear_codes(self) -> None:
         self.codes_by_email.clear()
         self.last_code = None
-
-
-def find_free_port() -> int:
-    with socket.create_server((LOOPBACK_HOST, 0)) as probe:
-        port: int = probe.getsockname()[1]
-    return port
 
 
 @contextmanager

@@ -10,7 +10,7 @@ from dataclasses import dataclass
 from pathlib import Path
 from threading import Thread
 
-from dev.smtp_sink import LOOPBACK_HOST, find_free_port
+from dev.loopback import LOOPBACK_HOST, find_free_port
 
 MEMORY_LIMIT_KIB = 1024 * 1024
 SHUTDOWN_TIMEOUT_SECONDS = 30

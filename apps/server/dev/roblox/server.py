@@ -9,6 +9,7 @@ from typing import Annotated
 import httpx
 import typer
 
+from dev.loopback import LOOPBACK_HOST
 from dev.options import (
     DEFAULT_GAME_COUNT,
     DEFAULT_ITEM_COUNT,
@@ -19,8 +20,6 @@ from dev.options import (
 )
 from dev.roblox.stand_in import RobloxStandIn
 from lobbylark.clock import SystemClock
-
-LOOPBACK_HOST = "127.0.0.1"
 
 
 def _create_handler_class(stand_in: RobloxStandIn) -> type[BaseHTTPRequestHandler]:

@@ -19,6 +19,7 @@ SOURCE_BY_ENDPOINT = {
     "game_votes": "game_votes",
     "game_icons": "thumbnails",
     "asset_thumbnails": "thumbnails",
+    "bundle_thumbnails": "thumbnails",
     "catalog_search": "catalog_search",
     "marketplace_items": "catalog_watched_items",
     "resale_data": "catalog_sales",
@@ -31,6 +32,9 @@ REFETCH_INTERVAL = timedelta(hours=25)
 def refreshed_client(games, roblox, context, client, session):
     """A client after a healthy cycle. The next cycle calls every endpoint."""
     watched_item = roblox.add_item()
+    # An empty answer is a fault only for a batch of several IDs.
+    for _ in range(2):
+        roblox.add_item(item_type="Bundle")
     # Only games outside the charts need the votes endpoint.
     unlisted_games = [roblox.add_game(), roblox.add_game()]
     run_refresh_cycle(context)

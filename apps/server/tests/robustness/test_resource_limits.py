@@ -8,7 +8,7 @@ from http.client import HTTPConnection
 import httpx
 import pytest
 
-from dev.smtp_sink import LOOPBACK_HOST
+from dev.loopback import LOOPBACK_HOST
 from lobbylark.backups.schemas import MAX_BACKUP_REQUEST_BYTES
 from lobbylark.body_limit import DEFAULT_MAX_BODY_BYTES
 from lobbylark.catalog.router import MAX_PRICE_ID_COUNT

@@ -1,0 +1,11 @@
+"""The address on which stand-ins listen."""
+
+import socket
+
+LOOPBACK_HOST = "127.0.0.1"
+
+
+def find_free_port() -> int:
+    with socket.create_server((LOOPBACK_HOST, 0)) as probe:
+        port: int = probe.getsockname()[1]
+    return port
