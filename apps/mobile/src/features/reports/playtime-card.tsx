@@ -51,7 +51,7 @@ export function PlaytimeCard({ report: { week, body } }: { report: Report }) {
         initialLabel={longestDay?.label}
         color={colors.secondary}
         formatValue={formatMinutes}
-        formatAxisValue={(minutes) => `${minutes} min`}
+        formatAxisValue={(minutes) => `${minutes}m`}
       />
       <WeekTotal
         label="This report"
