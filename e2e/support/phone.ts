@@ -7,6 +7,7 @@ import { emulateDisplay, type Display } from './display';
 const SCREENSHOT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? 'screenshots';
 /** Longer than any entrance animation or image fade. */
 const SETTLE_TIME_MS = 600;
+const LAUNCH_TIMEOUT_MS = 60_000;
 // Most first visits unlock an achievement, whose toast would cover the screen.
 const HIDE_ACHIEVEMENT_TOAST = '[data-testid=achievement-toast] { visibility: hidden }';
 
@@ -31,10 +32,12 @@ export class Phone {
   /** Starts the app at `path`. A later call is a restart: only stored data survives it. */
   async launch(path = '/'): Promise<void> {
     if (this.page.url() === 'about:blank') await emulateDisplay(this.page, this.display);
-    await this.page.goto(path);
-    await this.page.waitForFunction(() => 'preview' in globalThis);
-    // The first read resolves once the browser has loaded SQLite and migrated the database.
-    await this.page.evaluate(() => preview.services.database.read(() => Promise.resolve()));
+    // The previous page's worker can still hold the SQLite file, and the next attempt finds it free.
+    await expect(async () => {
+      await this.page.goto(path);
+      await this.page.waitForFunction(() => 'preview' in globalThis);
+      await this.page.evaluate(() => preview.services.database.read(() => Promise.resolve()));
+    }).toPass({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
   /** Restarts without a connection. The browser itself goes offline once it has the bundle. */
