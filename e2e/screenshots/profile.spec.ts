@@ -94,6 +94,7 @@ test('session history', async ({ page, phone }) => {
     .getByRole('button', { name: /^Delete / })
     .first()
     .click();
+  await expect(page.getByText('Session deleted')).toBeVisible();
   await phone.captureScreen('sessions');
 
   await page
