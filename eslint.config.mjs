@@ -32,6 +32,10 @@ const METHODS_MISSING_IN_HERMES = ['fromAsync', 'toReversed', 'toSorted', 'toSpl
   (property) => ({ property, message: 'Hermes may lack this method.' }),
 );
 
+const ZOD_ROOT = {
+  name: 'zod',
+  message: 'Import zod/v4, as the libraries do, or Metro bundles zod twice.',
+};
 const DEV_CODE = {
   group: ['@dev/*', '@test/*', '**/dev/**', '**/test/**', 'mobile-dev', 'mobile-dev/*'],
   message: 'Production code does not import dev tooling or tests.',
@@ -40,7 +44,7 @@ const ROUTES = { group: ['@/app/*'], message: 'Nothing imports a route.' };
 const FEATURES = { group: ['**/features/**'], message: 'Shared code does not import a feature.' };
 
 function restrictImports(files, patterns) {
-  const rule = ['error', { paths: PACKAGE_ROOTS, patterns }];
+  const rule = ['error', { paths: [...PACKAGE_ROOTS, ZOD_ROOT], patterns }];
   return { files, ignores: TEST_FILES, rules: { 'no-restricted-imports': rule } };
 }
 

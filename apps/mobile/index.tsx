@@ -2,7 +2,7 @@ import '@expo/metro-runtime';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { App } from '@/app-root';
 import { defineAlertTask } from '@/features/alerts/price-check';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { formatInteger } from '@/lib/format';
 import { createTypedIntegerSchema } from '@/lib/typed-numbers';

@@ -1,6 +1,6 @@
 // The phone's sign-in state. It is one value in secure storage, so each transition is atomic.
 import { Mutex } from 'async-mutex';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { zSignInPublic } from '@/api/generated/zod.gen';

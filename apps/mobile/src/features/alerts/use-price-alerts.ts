@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useEffect } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { zItemList } from '@/api/generated/zod.gen';
 import { SERVER_QUERY_KEY } from '@/api/query-client';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm, useFormState } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { Button } from '@/components/button';
 import { ButtonRow } from '@/components/button-row';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { FORMAT_NAME, FORMAT_VERSION, userDataSchema, type UserData } from './user-data';
 

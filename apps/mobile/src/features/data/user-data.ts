@@ -1,6 +1,6 @@
 // The one format for every user record, used by the export file and the backup.
 import { getTableName } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Orm } from '@/db/database';
 import type { StoredRecord } from '@/db/record-type';

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import type { Orm, Transaction } from '@/db/database';
 import { useLocalQuery } from '@/db/local-queries';

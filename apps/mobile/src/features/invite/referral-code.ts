@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 const CODE_LENGTH = 8;
 const GROUP_LENGTH = 4;

@@ -1,6 +1,6 @@
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { eq } from 'drizzle-orm';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { getReferralSummary, redeemReferral } from '@/api/generated/sdk.gen';
 import type { ReferralSummary } from '@/api/generated/types.gen';

@@ -1,6 +1,6 @@
 // Remembers a tap on Play, so that the app can offer to log it when the user comes back.
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { formatLocalDate, type LocalDate } from '@/lib/dates';
 import type { Services } from '@/services/services';

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import stopwatch from '@iconify-icons/game-icons/stopwatch';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { FormDialog } from '@/components/forms/form-dialog';
 import { useServices } from '@/services/services-context';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 import { MAX_SESSION_MINUTES } from '@/db/schema/profile';
 import type { LocalDate } from '@/lib/dates';
