@@ -1,5 +1,5 @@
 import { AxiosError, isAxiosError } from 'axios';
-import { ZodError } from 'zod';
+import { ZodError } from 'zod/v4';
 
 import { zErrorBody } from './generated/zod.gen';
 

@@ -4,7 +4,7 @@ import {
 } from '@tanstack/query-persist-client-core';
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 import type { Table } from 'drizzle-orm';
-import type { ZodType } from 'zod';
+import type { ZodType } from 'zod/v4';
 
 import type { Database } from '@/db/database';
 import { LOCAL_QUERY_KEY } from '@/db/local-queries';

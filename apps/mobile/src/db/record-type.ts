@@ -1,5 +1,5 @@
 import { integer, text, type SQLiteColumn, type SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 
 /** The columns of every table of user records. */
 export const recordColumns = {

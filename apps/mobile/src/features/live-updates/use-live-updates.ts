@@ -1,6 +1,6 @@
 import { useQueryClient, type InvalidateOptions, type QueryClient } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v4';
 import { create } from 'zustand';
 
 import { SERVER_QUERY_KEY } from '@/api/query-client';
