@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { Dimensions, Platform } from 'react-native';
@@ -7,6 +6,7 @@ import { Dimensions, Platform } from 'react-native';
 import { App } from '@/app-root';
 import { defineAlertTask } from '@/features/alerts/price-check';
 
+import { preserveCoveredScreenLayout } from './covered-screens';
 import { createBrowserStandIns, createDevServices, getDevServerUrl } from './dev-services';
 import { DevPanel } from './panel/dev-panel';
 import { createPreviewHandle } from './preview-handle';
@@ -17,6 +17,7 @@ const standIns = Platform.OS === 'web' ? createBrowserStandIns() : null;
 const services = { ...devServices, ...standIns };
 
 if (standIns) {
+  preserveCoveredScreenLayout();
   standIns.push.permission = options?.pushPermission ?? 'undetermined';
   Dimensions.get('window').fontScale = options?.fontScale ?? 1;
   globalThis.preview = createPreviewHandle({ ...devServices, ...standIns });
