@@ -1,5 +1,6 @@
 """Request and response bodies of the games routes."""
 
+from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated
 
@@ -36,7 +37,9 @@ class GameList(ApiModel):
     fetched_at: datetime | None = Field(description="Null until the first refresh succeeds")
 
 
-class PlayerPoint(ApiModel):
+# A detail holds about 860 points, and a dataclass is much faster to create than a model.
+@dataclass(slots=True)
+class PlayerPoint:
     at: datetime
     playing: int
 
