@@ -3,7 +3,6 @@
 import gzip
 import hashlib
 import re
-from dataclasses import dataclass
 from http import HTTPStatus
 
 from fastapi import Request, Response
@@ -14,32 +13,27 @@ GZIP_LEVEL = 6
 ACCEPTS_GZIP_PATTERN = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
 
-@dataclass(frozen=True, kw_only=True)
 class EncodedBody:
-    identity_bytes: bytes
-    gzip_bytes: bytes
-    opaque_tag: str
-
-    def create_response(self, request: Request) -> Response:
+    def __init__(self, body: BaseModel) -> None:
+        self._identity_bytes = body.model_dump_json().encode()
+        # A hash of the content, so it is the same in every server process.
+        self._opaque_tag = f'"{hashlib.blake2b(self._identity_bytes, digest_size=12).hexdigest()}"'
         # The tag is weak because both encodings share it.
-        headers = {
-            "etag": f"W/{self.opaque_tag}",
+        self._headers = {
+            "etag": f"W/{self._opaque_tag}",
             "cache-control": "no-cache",
             "vary": "Accept-Encoding",
         }
-        if self.opaque_tag in request.headers.get("if-none-match", ""):
-            return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=headers)
+        # Requests can share this one: the gzip middleware edits only uncompressed responses.
+        self._gzip_response = Response(
+            gzip.compress(self._identity_bytes, GZIP_LEVEL, mtime=0),
+            headers={**self._headers, "content-encoding": "gzip"},
+            media_type="application/json",
+        )
+
+    def create_response(self, request: Request) -> Response:
+        if self._opaque_tag in request.headers.get("if-none-match", ""):
+            return Response(status_code=HTTPStatus.NOT_MODIFIED, headers=self._headers)
         if ACCEPTS_GZIP_PATTERN.search(request.headers.get("accept-encoding", "")):
-            headers["content-encoding"] = "gzip"
-            return Response(self.gzip_bytes, headers=headers, media_type="application/json")
-        return Response(self.identity_bytes, headers=headers, media_type="application/json")
-
-
-def encode_body(body: BaseModel) -> EncodedBody:
-    """The tag is a hash of the content, so it is the same in every server process."""
-    identity_bytes = body.model_dump_json().encode()
-    return EncodedBody(
-        identity_bytes=identity_bytes,
-        gzip_bytes=gzip.compress(identity_bytes, GZIP_LEVEL, mtime=0),
-        opaque_tag=f'"{hashlib.blake2b(identity_bytes, digest_size=12).hexdigest()}"',
-    )
+            return self._gzip_response
+        return Response(self._identity_bytes, headers=self._headers, media_type="application/json")

@@ -11,7 +11,7 @@ from pydantic import BaseModel
 from sqlalchemy import Engine
 from sqlmodel import Session
 
-from lobbylark.refresh.encoded_body import EncodedBody, encode_body
+from lobbylark.refresh.encoded_body import EncodedBody
 from lobbylark.refresh.versions import DataTopic, DataVersions, get_data_versions
 
 # FastAPI's `responses` parameter is declared with this type.
@@ -87,4 +87,4 @@ class ListCache:
         with Session(engine) as session:
             version = get_data_versions(session=session)[cached_list.topic]
             body = cached_list.build_body(session=session)
-        return _Entry(version=version, body=encode_body(body))
+        return _Entry(version=version, body=EncodedBody(body))
