@@ -16,7 +16,7 @@ export class Phone {
   constructor(
     readonly page: Page,
     private readonly apiUrl: string,
-    private readonly display: Display = test.info().project.metadata as Display,
+    private readonly display = test.info().project.metadata as Display,
   ) {}
 
   /** Applies to every later launch. */

@@ -4,7 +4,7 @@ import { createDatabase } from '@/db/database';
 import { createAds } from './ads';
 import { deviceBackgroundTasks } from './background-tasks';
 import { createBilling } from './billing';
-import { createSystemClock, type Clock } from './clock';
+import { createSystemClock } from './clock';
 import { createEventStream } from './event-stream';
 import { deviceFileStore } from './file-store';
 import { deviceLinkOpener } from './link-opener';
@@ -15,7 +15,7 @@ import { deviceShareSheet } from './share-sheet';
 import { openSqlite } from './sqlite';
 import { deviceKeyValueStore, deviceSecureStore } from './storage';
 
-export function createDeviceServices(apiUrl: string, clock: Clock = createSystemClock()): Services {
+export function createDeviceServices(apiUrl: string, clock = createSystemClock()): Services {
   const api = createApiClient(apiUrl);
   return {
     apiUrl,

@@ -2,10 +2,13 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+const subscribeToOnlineState = (listener: () => void) => onlineManager.subscribe(listener);
+const subscribeToFocusState = (listener: () => void) => focusManager.subscribe(listener);
+
 export function useIsOnline(): boolean {
-  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  return useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 }
 
 export function useIsInForeground(): boolean {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToFocusState, () => focusManager.isFocused());
 }
