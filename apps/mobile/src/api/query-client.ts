@@ -26,6 +26,9 @@ declare module '@tanstack/react-query' {
 /** The first key element of each query that fetches from the server and is cached on the phone. */
 export const SERVER_QUERY_KEY = 'server';
 
+/** Mutations in this scope run one at a time, so a deletion waits for a response that saves a record. */
+export const DELETION_SCOPE = { id: 'deletion' };
+
 const SERVER_STALE_TIME_MS = 60_000;
 const SERVER_REFETCH_INTERVAL_MS = 10 * 60_000;
 

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { getErrorMessage } from '@/api/errors';
 import { trackGame } from '@/api/generated/sdk.gen';
+import { DELETION_SCOPE } from '@/api/query-client';
 import { requestAsInstall } from '@/features/install/install-token';
 import { useServices } from '@/services/services-context';
 
@@ -39,6 +40,7 @@ export function useTrackGame() {
       // Stale on purpose: only a fetched response is stored for offline use.
       queryClient.setQueryData(queryKey, detail, { updatedAt: 0 });
     },
+    scope: DELETION_SCOPE,
     meta: { handlesError: true },
   });
 }

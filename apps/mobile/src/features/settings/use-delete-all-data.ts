@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
+import { DELETION_SCOPE } from '@/api/query-client';
 import { useAccountStore } from '@/features/account/account-context';
 import { startAccountDeletion } from '@/features/account/deletion';
 import { clearDatabase } from '@/features/data/clear-database';
@@ -13,6 +14,7 @@ export function useDeleteAllData() {
   const queryClient = useQueryClient();
 
   return useMutation({
+    scope: DELETION_SCOPE,
     meta: { handlesError: true },
     async mutationFn() {
       // This comes first, so that no backup uploads the emptied database or restores the old one.
