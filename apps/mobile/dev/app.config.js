@@ -10,6 +10,8 @@ module.exports = {
   scheme: `${expo.scheme}-dev`,
   ios: { ...expo.ios, bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
   android: { ...expo.android, package: `${expo.android.package}.dev` },
+  // The release turns off the generated scheme, which the QR code of `expo start` uses.
+  plugins: expo.plugins.map((plugin) => (plugin[0] === 'expo-dev-client' ? plugin[0] : plugin)),
   platforms: [...expo.platforms, 'web'],
   web: { output: 'single', favicon: '../assets/favicon.png' },
   experiments: { ...expo.experiments, typedRoutes: false },

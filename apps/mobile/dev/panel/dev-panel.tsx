@@ -82,7 +82,12 @@ export function DevPanel({ services, fakePush }: DevPanelProps) {
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <ThemeProvider theme={paperTheme}>
-          <Touchable aria-label="Dev panel" onPress={() => setIsOpen(true)} style={styles.handle}>
+          <Touchable
+            aria-label="Dev panel"
+            hitSlop={spacing.sm}
+            onPress={() => setIsOpen(true)}
+            style={styles.handle}
+          >
             <Icon icon={Wrench} size={12} color={colors.textOnAccent} />
           </Touchable>
           <Modal visible={isOpen} animationType="slide" onRequestClose={closePanel}>
@@ -99,7 +104,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: '45%',
     right: 0,
-    width: spacing.lg,
+    minWidth: spacing.lg,
     height: 56,
     alignItems: 'center',
     justifyContent: 'center',
