@@ -54,22 +54,26 @@ function readTopGames(orm: Orm) {
 }
 
 export async function readPlayStatistics(orm: Orm, today: LocalDate) {
-  const [totals] = await orm
-    .select({ minutes, gameCount: countDistinct(playedGameKey) })
-    .from(playSessionTable);
-  const [friends] = await orm.select({ count: count() }).from(friendTable);
-
-  return {
-    totalMinutes: totals?.minutes ?? 0,
-    gameCount: totals?.gameCount ?? 0,
-    friendCount: friends?.count ?? 0,
-    genres: await orm
+  // Concurrent statements overlap their round trips to SQLite.
+  const [[totals], friendCount, genres, topGames, weeks] = await Promise.all([
+    orm.select({ minutes, gameCount: countDistinct(playedGameKey) }).from(playSessionTable),
+    orm.$count(friendTable),
+    orm
       .select({ genre, minutes })
       .from(playSessionTable)
       .groupBy(genre)
       .orderBy(desc(minutes), genre),
-    topGames: await readTopGames(orm),
-    weeks: await readWeeks(orm, today),
+    readTopGames(orm),
+    readWeeks(orm, today),
+  ]);
+
+  return {
+    totalMinutes: totals?.minutes ?? 0,
+    gameCount: totals?.gameCount ?? 0,
+    friendCount,
+    genres,
+    topGames,
+    weeks,
   };
 }
 
