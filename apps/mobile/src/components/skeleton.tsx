@@ -3,6 +3,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withRepeat,
   withTiming,
   type SharedValue,
@@ -13,6 +14,9 @@ import { colors, radii, spacing } from '@/theme/tokens';
 import { Card } from './card';
 import { Column, Row } from './stack';
 
+/** Most local reads finish within this delay, so the pulse does not compete with them. */
+const PULSE_DELAY_MS = 400;
+
 const OpacityContext = createContext<SharedValue<number> | null>(null);
 
 /** Pulses the blocks inside it, and announces them as one loading indicator. Cards stay opaque, because they may overlap a header. */
@@ -20,7 +24,8 @@ export function Skeleton({ label = 'Loading', children }: { label?: string; chil
   const opacity = useSharedValue(1);
 
   useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+    const pulse = withRepeat(withTiming(0.55, { duration: 800 }), -1, true);
+    opacity.set(withDelay(PULSE_DELAY_MS, pulse));
   }, [opacity]);
 
   return (
