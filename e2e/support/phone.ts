@@ -29,9 +29,14 @@ export class Phone {
     );
   }
 
+  /** `launch` calls this; a test that navigates by itself must too. */
+  async emulateDisplay(): Promise<void> {
+    await emulateDisplay(this.page, this.display);
+  }
+
   /** Starts the app at `path`. A later call is a restart: only stored data survives it. */
   async launch(path = '/'): Promise<void> {
-    if (this.page.url() === 'about:blank') await emulateDisplay(this.page, this.display);
+    if (this.page.url() === 'about:blank') await this.emulateDisplay();
     // The previous page's worker can still hold the SQLite file, and the next attempt finds it free.
     await expect(async () => {
       await this.page.goto(path);

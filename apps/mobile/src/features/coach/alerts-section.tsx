@@ -3,7 +3,9 @@ import { useRouter } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 
 import { LinkRow, RowGroup } from '@/components/list-row';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { SectionHeading } from '@/components/section-heading';
+import { SkeletonRows } from '@/components/skeleton';
 import { useAlerts } from '@/features/alerts/alert-records';
 import { AlertRow } from '@/features/alerts/alert-row';
 import { useWatches } from '@/features/alerts/watches';
@@ -36,7 +38,8 @@ function NoAlertsRow() {
 
 export function AlertsSection() {
   const router = useRouter();
-  const alerts = useAlerts().data;
+  const query = useAlerts();
+  const alerts = query.data;
   const seeAll = {
     label: 'See all',
     'aria-label': 'See all alerts',
@@ -46,6 +49,11 @@ export function AlertsSection() {
   return (
     <>
       <SectionHeading title="Alerts" icon={Bell} action={alerts?.length ? seeAll : undefined} />
+      {alerts === undefined && (
+        <LocalQueryFallback query={query}>
+          <SkeletonRows rowCount={1} />
+        </LocalQueryFallback>
+      )}
       {alerts?.length === 0 && <NoAlertsRow />}
       {alerts?.slice(0, VISIBLE_ALERT_COUNT).map((alert) => (
         <AlertRow key={alert.id} alert={alert} />

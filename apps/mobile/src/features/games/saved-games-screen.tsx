@@ -4,11 +4,11 @@ import { router } from 'expo-router';
 
 import type { GameSummary } from '@/api/generated/types.gen';
 import { EmptyState } from '@/components/empty-state';
-import { ErrorState } from '@/components/error-state';
 import { Header } from '@/components/header';
 import { ListScreen } from '@/components/list-screen';
+import { LocalQueryFallback } from '@/components/local-query-fallback';
 import { QueryStatus } from '@/components/query-status';
-import { Skeleton, SkeletonRows } from '@/components/skeleton';
+import { SkeletonRows } from '@/components/skeleton';
 import { formatCount } from '@/lib/format';
 import { useServices } from '@/services/services-context';
 
@@ -69,12 +69,11 @@ function SavedGameRow({ savedGame, summary, isListPending }: SavedGameRowProps) 
 }
 
 function MissingGames({ query }: { query: ReturnType<typeof useSavedGames> }) {
-  if (query.isError) return <ErrorState onRetry={() => void query.refetch()} />;
-  if (query.isPending) {
+  if (query.data === undefined) {
     return (
-      <Skeleton>
+      <LocalQueryFallback query={query}>
         <SkeletonRows rowCount={3} />
-      </Skeleton>
+      </LocalQueryFallback>
     );
   }
   return (
