@@ -23,10 +23,18 @@ from lobbylark.refresh.cycle import run_refresh_cycle
 from lobbylark.refresh.lock import hold_refresh_lock
 from lobbylark.refresh.versions import DataTopic, increment_data_version
 
-CLEAR_ROBLOX_DATA = text("""
-    TRUNCATE game, chart_entry, catalog_item, thumbnail, metric_point, metric_state,
-        related_figure_set, source_status, finished_cycle CASCADE
-""")
+# Their other rows follow by foreign key.
+ROBLOX_TABLE_NAMES = (
+    "game",
+    "chart_entry",
+    "catalog_item",
+    "thumbnail",
+    "metric_point",
+    "metric_state",
+    "related_figure_set",
+    "source_status",
+    "finished_cycle",
+)
 
 
 def delete_user_data(context: Context) -> None:
@@ -86,7 +94,9 @@ class StandInData:
             Session(self.context.engine) as session,
             session.begin(),
         ):
-            session.connection().execute(CLEAR_ROBLOX_DATA)
+            # TRUNCATE locks out readers, and can deadlock with a list that is being rebuilt.
+            for table_name in ROBLOX_TABLE_NAMES:
+                session.connection().execute(text(f"DELETE FROM {table_name}"))
             if self.starts_empty:
                 for topic in DataTopic:
                     increment_data_version(session=session, topic=topic)
